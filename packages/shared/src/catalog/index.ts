@@ -1,0 +1,2 @@
+export * from './food-illustration';
+export * from './types';
