@@ -1,0 +1,58 @@
+import { defineFoods, NO_FREEZING, UNKNOWN } from './define-foods';
+
+export const LEFTOVERS = defineFoods('leftovers', 'deli', [
+  ['leftovers', 'takeout-box', 4, 60, 'leftover food'],
+  ['casserole', 'pot-of-food', 4, UNKNOWN],
+  ['cooked chicken', 'poultry-leg', 4, 120, 'roast chicken', 'rotisserie chicken'],
+  ['cooked pasta', 'spaghetti', 5, 60],
+  ['cooked rice', 'cooked-rice', 6, 180],
+  ['curry', 'curry-rice', 4, 60],
+  ['fried chicken', 'poultry-leg', 4, 120],
+  ['fried rice', 'cooked-rice', 4, 60],
+  ['fruit salad', 'watermelon', 4, NO_FREEZING, 'cut fruit'],
+  ['lasagne', 'spaghetti', 4, 60, 'lasagna'],
+  ['pasta salad', 'green-salad', 5, NO_FREEZING],
+  ['pizza', 'pizza', 4, 60, 'pizza slices'],
+  ['potato salad', 'green-salad', 5, NO_FREEZING],
+  ['ready meal', 'bento-box', 4, 90],
+  ['risotto', 'shallow-pan-of-food', 4, 60],
+  ['sandwich', 'sandwich', UNKNOWN, UNKNOWN],
+  ['soup', 'steaming-bowl', 4, 90],
+  ['stew', 'pot-of-food', 4, 90],
+  ['stir-fry', 'shallow-pan-of-food', 4, 60],
+  ['sushi', 'sushi', UNKNOWN, UNKNOWN],
+  ['takeaway', 'takeout-box', 4, 60, 'takeout'],
+]);
+
+export const DELI = defineFoods('other', 'deli', [
+  ['coleslaw', 'green-salad', 5, UNKNOWN, 'slaw'],
+  ['dumplings', 'dumpling', UNKNOWN, UNKNOWN, 'gyoza'],
+  ['falafel', 'falafel', UNKNOWN, UNKNOWN],
+  ['fresh pasta', 'spaghetti', 2, 60],
+  ['guacamole', 'avocado', 4, 120],
+  ['hummus', 'bowl-with-spoon', 7, NO_FREEZING, 'houmous', 'hummous'],
+  ['kimchi', 'jar', 360, UNKNOWN],
+  ['olives', 'olive', 14, NO_FREEZING, 'green olives', 'black olives'],
+  ['pesto', 'jar', 3, 30, 'green pesto', 'basil pesto'],
+  ['puff pastry', 'croissant', UNKNOWN, 360],
+  ['quiche', 'pie', 5, 90],
+  ['salsa', 'tomato', 7, UNKNOWN],
+  ['tempeh', 'beans', 4, 180],
+  ['tofu', 'beans', 7, 150, 'bean curd', 'firm tofu'],
+]);
+
+export const BAKERY = defineFoods('other', 'bakery', [
+  ['bagels', 'bagel', UNKNOWN, 90],
+  ['baguette', 'baguette-bread', UNKNOWN, UNKNOWN],
+  ['bread', 'bread', 21, 150, 'sliced bread', 'loaf of bread'],
+  ['bread rolls', 'bread', 21, 150, 'buns'],
+  ['cake', 'shortcake', 10, 180],
+  ['cheesecake', 'shortcake', 7, 180],
+  ['croissants', 'croissant', UNKNOWN, UNKNOWN],
+  ['muffins', 'shortcake', 10, 180],
+  ['naan', 'flatbread', 21, 150, 'naan bread'],
+  ['pancakes', 'pancakes', UNKNOWN, 90],
+  ['pie', 'pie', 4, NO_FREEZING],
+  ['pitta', 'flatbread', 21, 150, 'pita', 'pitta bread', 'pita bread'],
+  ['tortillas', 'flatbread', 90, 180, 'tortilla wraps', 'flour tortillas'],
+]);
