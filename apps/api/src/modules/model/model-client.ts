@@ -1,0 +1,111 @@
+import { Inject, Injectable } from '@nestjs/common';
+import OpenAI from 'openai';
+import { zodResponseFormat } from 'openai/helpers/zod';
+import type { ChatCompletionCreateParamsNonStreaming } from 'openai/resources/chat/completions';
+import type * as z from 'zod';
+import { ApiError } from '../../common/api-error';
+import { SETTINGS, type Settings } from '../../config/settings';
+import { readPromptTokenCount, readReply } from './completion';
+import { convertClientError } from './model-errors';
+import { ModelQueue } from './model-queue';
+import { createMessages, type Prompt } from './prompt';
+
+/** Thinking would use up the timeout. Ollama reads the first field; llama.cpp and vLLM the second. */
+const THINKING_DISABLED = {
+  reasoning_effort: 'none',
+  chat_template_kwargs: { enable_thinking: false },
+} as const;
+
+export interface ModelTask<Reply> {
+  name: string;
+  prompt: Prompt;
+  /** Constrains generation. The model does not see it, so the prompt describes the fields. */
+  generationSchema: z.ZodType;
+  /** Parses the reply. It is more lenient, because servers differ in the bounds they enforce. */
+  replySchema: z.ZodType<Reply>;
+  maxTokenCount: number;
+  temperature: number;
+}
+
+/** Calls the model server over the chat completions protocol. Every failure is an `ApiError`. */
+@Injectable()
+export class ModelClient {
+  private readonly client: OpenAI;
+
+  constructor(
+    @Inject(SETTINGS) private readonly settings: Settings,
+    @Inject(ModelQueue) private readonly queue: ModelQueue,
+  ) {
+    // These options are explicit so that the client ignores its OPENAI_* environment variables.
+    this.client = new OpenAI({
+      baseURL: settings.MODEL_BASE_URL,
+      apiKey: settings.MODEL_API_KEY ?? 'unused',
+      organization: null,
+      project: null,
+      logLevel: 'off',
+      maxRetries: 0,
+    });
+  }
+
+  async generateReply<Reply>(task: ModelTask<Reply>, signal: AbortSignal): Promise<Reply> {
+    const parameters = {
+      max_tokens: task.maxTokenCount,
+      temperature: task.temperature,
+      response_format: zodResponseFormat(task.generationSchema, task.name),
+    };
+    const completion = await this.createCompletion(task.prompt, parameters, signal);
+    return readReply(completion, task.replySchema);
+  }
+
+  /** Returns the number of tokens of `prompt` that reach the model. */
+  async countPromptTokens(prompt: Prompt, signal: AbortSignal): Promise<number> {
+    return readPromptTokenCount(await this.createCompletion(prompt, { max_tokens: 1 }, signal));
+  }
+
+  /** Resolves when the model server answers. It uses no model time and bypasses the queue. */
+  async pingServer(signal: AbortSignal): Promise<void> {
+    await this.callWithTimeout(signal, (callSignal) =>
+      this.client.models.list({ signal: callSignal }),
+    );
+  }
+
+  private createCompletion(
+    prompt: Prompt,
+    parameters: Partial<ChatCompletionCreateParamsNonStreaming>,
+    signal: AbortSignal,
+  ): Promise<unknown> {
+    return this.callWithTimeout(signal, (callSignal) =>
+      this.queue.scheduleCall(() =>
+        this.client.chat.completions.create(
+          {
+            model: this.settings.MODEL_NAME,
+            messages: createMessages(prompt),
+            ...THINKING_DISABLED,
+            ...parameters,
+          },
+          { signal: callSignal },
+        ),
+      ),
+    );
+  }
+
+  /** The timeout includes the time in the queue, because the user waits for both. */
+  private async callWithTimeout<Result>(
+    signal: AbortSignal,
+    call: (callSignal: AbortSignal) => PromiseLike<Result>,
+  ): Promise<Result> {
+    const timeoutMs = this.settings.MODEL_TIMEOUT_MS;
+    const timeout = new AbortController();
+    const timer = setTimeout(() => timeout.abort(), timeoutMs);
+    try {
+      return await call(AbortSignal.any([signal, timeout.signal]));
+    } catch (error) {
+      signal.throwIfAborted();
+      throw timeout.signal.aborted
+        ? new ApiError('model_timeout', `The model did not answer within ${timeoutMs} ms.`)
+        : convertClientError(error);
+    } finally {
+      clearTimeout(timer);
+    }
+  }
+}
