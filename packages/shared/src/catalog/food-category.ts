@@ -6,9 +6,17 @@ const MEAT_CATEGORY_PATTERN = /^(?:fish|seafood|shellfish|poultry|meats)$/;
 const LEFTOVERS_PATTERN = /\bleft ?overs?\b/;
 const RAW_PATTERN = /\b(?:raw|uncooked)\b/;
 
-/** After one of these words the head noun misleads: "vegan sausages", "dried apricots". */
-const SUBSTITUTE_OR_PRESERVED_PATTERN =
-  /\b(?:vegan|vegetarian|veggie|plant|(?:meat|dairy) free|meatless|quorn|soya?|tofu|oat|almond|cashew|coconut|nut|dried|canned|tinned|pickled)\b/;
+/** Words after which a head noun of the category misleads: "vegan sausages", "dried apricots". */
+const EXCEPTION_PATTERN_BY_CATEGORY: Partial<Record<FoodCategory, RegExp>> = {
+  meat: /\b(?:vegan|vegetarian|veggie|plant based|meat free|meatless|quorn|tofu)\b/,
+  dairy: /\b(?:vegan|plant based|dairy free|soya?|oat|almond|cashew|coconut|nut)\b/,
+  produce: /\b(?:dried|canned|tinned|pickled)\b/,
+};
+
+function inferCategoryFromHeadNoun(name: string): FoodCategory {
+  const category = findHeadNounEntry(name)?.category ?? 'other';
+  return EXCEPTION_PATTERN_BY_CATEGORY[category]?.test(foldText(name)) ? 'other' : category;
+}
 
 function parseCategory(category: string): FoodCategory {
   const foldedCategory = foldText(category);
@@ -25,14 +33,12 @@ function parseCategory(category: string): FoodCategory {
 export function resolveFoodCategory(name: string, modelCategory = 'other'): FoodCategory {
   const foldedName = foldText(name);
   const parsedCategory = parseCategory(modelCategory);
-  const headNounCategory = SUBSTITUTE_OR_PRESERVED_PATTERN.test(foldedName)
-    ? undefined
-    : findHeadNounEntry(name)?.category;
+  const headNounCategory = inferCategoryFromHeadNoun(name);
 
   if (headNounCategory === 'meat' && RAW_PATTERN.test(foldedName)) return 'meat';
   if (parsedCategory === 'leftovers' || LEFTOVERS_PATTERN.test(foldedName)) return 'leftovers';
 
   const entry = findCatalogEntry(name);
   if (entry) return entry.category;
-  return parsedCategory === 'other' ? (headNounCategory ?? 'other') : parsedCategory;
+  return parsedCategory === 'other' ? headNounCategory : parsedCategory;
 }

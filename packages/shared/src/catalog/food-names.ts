@@ -7,8 +7,8 @@ interface IndexedEntry {
   normalizedName: string;
 }
 
-/** The food of "pasta with ham" is named before one of these words. */
-const ACCOMPANIMENT_PATTERN = / (?:with|in|on|for|from) .*/;
+/** What follows the food in "pasta with ham", "cheddar (opened)" and "beef mince 500 g". */
+const TRAILING_DETAIL_PATTERN = /(?:\s(?:with|in|on|for|from)\s|\s\(|\s\d).*/i;
 
 /** Words that can follow a food's name without making it another food: "salmon portions". */
 const FORM_WORDS = new Set(
@@ -64,9 +64,7 @@ export function findEntryByLastWords(words: string[]): FoodCatalogEntry | undefi
  * portions". It tells what kind of food a name is, never that two names are the same food.
  */
 export function findHeadNounEntry(name: string): FoodCatalogEntry | undefined {
-  const words = createLookupKey(name.replace(/\(.*?\)/g, ' '))
-    .replace(ACCOMPANIMENT_PATTERN, '')
-    .split(' ');
+  const words = tokenizeFoodText(name.replace(TRAILING_DETAIL_PATTERN, ''));
   let entry = findEntryByLastWords(words);
   while (!entry && FORM_WORDS.has(words.pop() ?? '')) entry = findEntryByLastWords(words);
   return entry;
