@@ -1,1 +1,2 @@
-export {};
+export { findDuration, parseDurationSeconds } from './duration';
+export { scaleQuantity } from './scale-quantity';

@@ -1,0 +1,84 @@
+import {
+  type Diet,
+  type DietaryRestrictions,
+  DIETS,
+  type RecipeSuggestion,
+} from '../contracts/recipes';
+import { createExclusions, type Exclusions, findExcludedTerms } from './exclusions';
+import { findMentions, type Mention } from './find-mentions';
+import { isIncidentalMention } from './incidental-mentions';
+import { tokenizeText } from './tokenize';
+
+type RecipeText = Pick<RecipeSuggestion, 'title' | 'ingredients' | 'steps'>;
+
+/** An ingredient name, the title or a step, with the mentions that add a food to the recipe. */
+interface Passage {
+  ingredientName?: string;
+  tokens: string[];
+  mentions: Mention[];
+}
+
+function parsePassage(text: string): Passage {
+  const tokens = tokenizeText(text);
+  return { tokens, mentions: findMentions(tokens) };
+}
+
+/**
+ * Drops the mentions in the title and steps that refer to a listed ingredient ("the milk" for oat
+ * milk) or to the dish being made, because the ingredient list already says what those contain.
+ */
+function parseRecipe(recipe: RecipeText): Passage[] {
+  const ingredients = recipe.ingredients.map(({ name }) => ({
+    ...parsePassage(name),
+    ingredientName: name,
+  }));
+  const title = parsePassage(recipe.title);
+  const referenceTerms = new Set(
+    [
+      ...ingredients.flatMap(({ mentions }) => mentions),
+      ...title.mentions.filter(({ term }) => term.isDish),
+    ].flatMap(({ term }) => [term.text, ...term.genericTerms]),
+  );
+
+  const prose = [title, ...recipe.steps.map(({ text }) => parsePassage(text))].map(
+    ({ tokens, mentions }) => ({
+      tokens,
+      mentions: mentions.filter(
+        (mention) =>
+          !referenceTerms.has(mention.term.text) && !isIncidentalMention(mention, tokens),
+      ),
+    }),
+  );
+  return [...ingredients, ...prose];
+}
+
+function findPassageViolations(passages: Passage[], exclusions: Exclusions): string[] {
+  const violations: string[] = [];
+  const reportedTerms = new Set<string>();
+  for (const { ingredientName, tokens, mentions } of passages) {
+    const terms = findExcludedTerms(tokens, mentions, exclusions);
+    if (ingredientName === undefined) {
+      violations.push(...terms.filter((term) => !reportedTerms.has(term)));
+    } else if (terms.length > 0) {
+      violations.push(ingredientName);
+      terms.forEach((term) => reportedTerms.add(term));
+    }
+  }
+  return [...new Set(violations)];
+}
+
+/** Returns the ingredient names, then the terms in the title and steps, that break `restrictions`. */
+export function findRecipeViolations(
+  recipe: RecipeText,
+  restrictions: DietaryRestrictions,
+): string[] {
+  return findPassageViolations(parseRecipe(recipe), createExclusions(restrictions));
+}
+
+/** Returns every diet that `recipe` fits, in the order of `DIETS`. */
+export function deriveDietTags(recipe: RecipeText): Diet[] {
+  const passages = parseRecipe(recipe);
+  return DIETS.filter(
+    (diet) => findPassageViolations(passages, createExclusions({ diets: [diet] })).length === 0,
+  );
+}

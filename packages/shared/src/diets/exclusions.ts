@@ -1,0 +1,92 @@
+import { findCatalogEntry } from '../catalog';
+import type { DietaryRestrictions } from '../contracts/recipes';
+import { AVOIDABLE_FOODS, GROUP_ALIASES } from './avoidable-groups';
+import type { Mention } from './find-mentions';
+import { type FoodGroup, GROUPS_EXCLUDED_BY_DIET, splitTermList } from './food-groups';
+import { hasWordsAt } from './term-index';
+import { PAUSE_TOKEN, STOP_TOKEN, tokenizeText } from './tokenize';
+
+interface AvoidedFood {
+  phrases: string[][];
+  lookalikes: string[][];
+}
+
+/** `DietaryRestrictions` in the form that texts are checked against. */
+export interface Exclusions {
+  groups: Set<FoodGroup>;
+  foods: AvoidedFood[];
+}
+
+const LIST_SEPARATORS = new Set([PAUSE_TOKEN, STOP_TOKEN, 'and', 'or']);
+const FILLER_WORDS = new Set(
+  splitTermList(
+    'no, any, all, to, free, fresh, allergy, allergic, intolerance, intolerant, food, product',
+  ),
+);
+
+/** Reads the names in what a user typed: "nut allergy" is "nut"; "egg, soy" is two names. */
+function parseAvoidedNames(avoidedIngredient: string): string[] {
+  return tokenizeText(avoidedIngredient)
+    .filter((token) => !FILLER_WORDS.has(token))
+    .map((token) => (LIST_SEPARATORS.has(token) ? PAUSE_TOKEN : token))
+    .join(' ')
+    .split(PAUSE_TOKEN)
+    .map((name) => name.trim())
+    .filter(Boolean);
+}
+
+function createAvoidedFood(name: string): AvoidedFood {
+  const food = AVOIDABLE_FOODS.find(({ names }) => splitTermList(names).includes(name));
+  const catalogEntry = findCatalogEntry(name);
+  const catalogNames = catalogEntry ? [catalogEntry.name, ...catalogEntry.aliases] : [];
+  const relatedNames = [food?.names, food?.members].flatMap((list) =>
+    list ? splitTermList(list) : [],
+  );
+  return {
+    phrases: [name, ...catalogNames, ...relatedNames].map(tokenizeText),
+    lookalikes: food?.lookalikes ? splitTermList(food.lookalikes).map(tokenizeText) : [],
+  };
+}
+
+export function createExclusions({
+  diets,
+  avoidedIngredients = [],
+}: DietaryRestrictions): Exclusions {
+  const groups: FoodGroup[] = [
+    'non_food',
+    ...diets.flatMap((diet) => GROUPS_EXCLUDED_BY_DIET[diet]),
+  ];
+  const foods: AvoidedFood[] = [];
+  for (const name of avoidedIngredients.flatMap(parseAvoidedNames)) {
+    const alias = GROUP_ALIASES.find(({ names }) => splitTermList(names).includes(name));
+    if (alias) groups.push(...alias.groups);
+    else foods.push(createAvoidedFood(name));
+  }
+  return { groups: new Set(groups), foods };
+}
+
+function findAvoidedPhrase(tokens: string[], food: AvoidedFood): string[] | undefined {
+  let index = 0;
+  while (index < tokens.length) {
+    const lookalike = food.lookalikes.find((words) => hasWordsAt(tokens, index, words));
+    const phrase = food.phrases.find((words) => hasWordsAt(tokens, index, words));
+    if (!lookalike && phrase && tokens[index + phrase.length] !== 'free') return phrase;
+    index += lookalike?.length ?? 1;
+  }
+  return undefined;
+}
+
+/** Returns the terms of one text that `exclusions` rule out. */
+export function findExcludedTerms(
+  tokens: string[],
+  mentions: Mention[],
+  exclusions: Exclusions,
+): string[] {
+  const groupTerms = mentions
+    .filter(({ groups }) => groups.some((group) => exclusions.groups.has(group)))
+    .map(({ term }) => term.text);
+  const foodTerms = exclusions.foods.flatMap(
+    (food) => findAvoidedPhrase(tokens, food)?.join(' ') ?? [],
+  );
+  return [...groupTerms, ...foodTerms];
+}

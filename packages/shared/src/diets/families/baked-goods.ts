@@ -1,0 +1,57 @@
+import type { IngredientFamily } from '../food-groups';
+
+export const BAKED_GOOD_FAMILIES: IngredientFamily[] = [
+  {
+    groups: ['gluten', 'dairy'],
+    genericTerms: 'pastry',
+    terms: `pastry, puff pastry, shortcrust, pie crust, piecrust, pie shell, tart shell,
+      pate brisee, vol au vent, croissant, pain au chocolat, pain au raisin, palmier`,
+  },
+  {
+    groups: ['gluten', 'dairy'],
+    isDish: true,
+    terms: `pie, tart, tartlet, tarte, galette, turnover, strudel, crumble, cobbler, biscuit,
+      shortbread, shortcake, digestive, hobnob, wafer, flapjack, scone, roux, mince pie,
+      eccles cake, apple crisp, ice cream cone`,
+  },
+  {
+    groups: ['gluten', 'dairy', 'egg'],
+    isDish: true,
+    terms: `cake, cupcake, sponge, gateau, torte, muffin, brownie, blondie, cookie, gingerbread,
+      banana bread, doughnut, donut, beignet, churro, cruller, danish, eclair, profiterole, choux,
+      madeleine, pancake, crepe, blini, waffle, fritter, french toast, yorkshire pudding, popover,
+      bread pudding, bread and butter pudding, sticky toffee pudding, christmas pudding,
+      cinnamon roll, cinnamon bun, swiss roll, roulade, babka, stollen, parkin, clafoutis,
+      pastel de nata, mille feuille, cannoli, stroopwafel, snickerdoodle, gingersnap, ginger nut,
+      dutch baby, souffle, battenberg, lamington, rugelach`,
+  },
+  {
+    groups: ['gluten', 'dairy', 'cheese', 'egg'],
+    isDish: true,
+    terms: 'cheesecake, quiche, gougere',
+  },
+  {
+    groups: ['gluten', 'dairy', 'egg', 'alcohol'],
+    isDish: true,
+    terms: 'tiramisu, trifle, rum baba',
+  },
+  {
+    groups: ['gluten', 'egg'],
+    terms: 'ladyfinger, lady finger, savoiardi, sponge finger',
+  },
+  {
+    groups: ['gluten'],
+    terms: 'oreo, biscoff, speculoos, cookie butter',
+  },
+  {
+    groups: ['gluten', 'dairy', 'egg', 'tree_nut'],
+    isDish: true,
+    terms: `frangipane, bakewell, financier, friand, biscotti, cantucci, florentine, baklava,
+      carrot cake, fruitcake, fruit cake`,
+  },
+  {
+    groups: ['egg', 'tree_nut'],
+    isDish: true,
+    terms: 'macaron, macaroon, amaretti, nougat, turron, torrone',
+  },
+];

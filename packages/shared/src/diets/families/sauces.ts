@@ -1,0 +1,106 @@
+import type { IngredientFamily } from '../food-groups';
+
+export const SAUCE_FAMILIES: IngredientFamily[] = [
+  {
+    groups: ['gluten', 'soy'],
+    terms: `soy sauce, soya sauce, shoyu, teriyaki, hoisin, kecap manis, ketjap manis,
+      black bean sauce, yellow bean sauce, doubanjiang, gochujang, doenjang, ssamjang, miso,
+      stir fry sauce, tonkatsu sauce, maggi`,
+  },
+  {
+    groups: ['soy'],
+    terms: 'white miso, rice miso, tamari, liquid amino',
+  },
+  {
+    groups: ['gluten', 'soy', 'shellfish'],
+    terms: 'oyster sauce, xo sauce',
+  },
+  {
+    groups: ['gluten', 'soy', 'fish'],
+    terms: 'ponzu, mentsuyu',
+  },
+  {
+    groups: ['gluten'],
+    terms: `brown sauce, hp sauce, english mustard, marmite, vegemite, branston, piccalilli,
+      black vinegar, chinkiang`,
+  },
+  {
+    groups: ['fish'],
+    terms: `nam pla, nuoc mam, nuoc cham, garum, colatura, patis, tapenade, puttanesca,
+      bagna cauda`,
+  },
+  {
+    groups: ['fish', 'gluten'],
+    terms: 'worcestershire, worcester sauce',
+  },
+  {
+    groups: ['fish', 'shellfish'],
+    terms: 'kimchi',
+  },
+  {
+    groups: ['shellfish'],
+    terms: `red curry paste, green curry paste, yellow curry paste, thai curry paste, massaman,
+      panang, laksa, tom yum, nam prik`,
+  },
+  {
+    groups: ['egg'],
+    genericTerms: 'mayonnaise, mayo',
+    terms: 'mayonnaise, mayo, kewpie, miracle whip, salad cream',
+  },
+  {
+    groups: ['egg'],
+    isDish: true,
+    terms: `aioli, alioli, tartar sauce, tartare sauce, remoulade, marie rose, thousand island,
+      burger sauce, rouille, coleslaw, potato salad, russian dressing`,
+  },
+  {
+    groups: ['egg', 'dairy'],
+    isDish: true,
+    terms: 'hollandaise, bearnaise, ranch, horseradish sauce, creamed horseradish, green goddess',
+  },
+  {
+    groups: ['egg', 'dairy', 'cheese', 'fish', 'slaughter_product'],
+    isDish: true,
+    terms: 'caesar',
+  },
+  {
+    groups: ['dairy'],
+    isDish: true,
+    terms: 'tzatziki, raita, cacik, buffalo sauce, vodka sauce, peppercorn sauce',
+  },
+  {
+    groups: ['dairy', 'gluten'],
+    isDish: true,
+    terms: `bechamel, white sauce, parsley sauce, bread sauce, veloute, cream of mushroom,
+      cream of tomato`,
+  },
+  {
+    groups: ['mushroom'],
+    terms: 'cream of mushroom',
+  },
+  {
+    groups: ['dairy', 'gluten', 'cheese'],
+    isDish: true,
+    terms: 'mornay, cheese sauce, rarebit',
+  },
+  {
+    groups: ['dairy', 'cheese', 'slaughter_product'],
+    isDish: true,
+    terms: 'pesto, alfredo',
+  },
+  {
+    groups: ['tree_nut'],
+    isDish: true,
+    terms: 'pesto, romesco, muhammara, dukkah, mole, korma, waldorf',
+  },
+  {
+    groups: ['peanut'],
+    isDish: true,
+    terms: 'satay, kung pao, pad thai, gado gado, massaman, mole',
+  },
+  {
+    groups: ['sesame'],
+    isDish: true,
+    terms: 'hummus, houmous, humous, hommus, baba ganoush, baba ghanoush, moutabal, dukkah',
+  },
+];

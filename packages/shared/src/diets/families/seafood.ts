@@ -1,0 +1,41 @@
+import type { IngredientFamily } from '../food-groups';
+
+export const SEAFOOD_FAMILIES: IngredientFamily[] = [
+  {
+    groups: ['fish'],
+    genericTerms: 'fish, fillet',
+    terms: `fish, anchovy, arctic char, barramundi, basa, bass, seabass, bloater, bonito, branzino,
+      bream, seabream, brill, carp, cod, coley, dab, dogfish, dorade, eel, flounder, fluke, grouper,
+      gurnard, haddock, hake, halibut, hamachi, herring, hoki, huss, john dory, kipper, ling,
+      mackerel, mahi, marlin, mullet, orange roughy, pangasius, perch, pike, pilchard, plaice,
+      pollock, pollack, pomfret, pompano, ray, redfish, rollmop, sablefish, saithe, salmon, sardine,
+      shad, shark, skate, smelt, snapper, sockeye, sole, sprat, sturgeon, swai, tilapia, trout,
+      tuna, ahi, albacore, skipjack, yellowfin, yellowtail, turbot, wahoo, walleye, whitebait,
+      whiting, zander, bacalao, bacalhau, baccala, boquerones, gravlax, gravadlax, lox, unagi,
+      katsuobushi, niboshi, caviar, roe, ikura, tobiko, masago, bottarga, dashi, sashimi`,
+  },
+  {
+    groups: ['shellfish'],
+    terms: `shellfish, prawn, shrimp, langoustine, lobster, crab, crabmeat, crayfish, crawfish,
+      crawdad, krill, crevette, gambas, mussel, moule, clam, vongole, quahog, geoduck, cockle,
+      oyster, scallop, whelk, winkle, periwinkle, limpet, abalone, conch, squid, calamari,
+      cuttlefish, octopus, pulpo, sea urchin, sea cucumber, jellyfish, snail, escargot, belacan,
+      bagoong, crustacean, mollusc, mollusk`,
+  },
+  {
+    groups: ['fish', 'shellfish'],
+    terms: 'seafood, frutti di mare, fruit de mer',
+  },
+  {
+    groups: ['shellfish', 'gluten'],
+    terms: 'scampi',
+  },
+  {
+    groups: ['fish', 'shellfish', 'gluten', 'egg'],
+    terms: 'surimi, crab stick, crabstick, seafood stick, imitation crab',
+  },
+  {
+    groups: ['fish', 'gluten'],
+    terms: 'fish finger, fish stick, fish and chip, taramasalata, goujon',
+  },
+];
