@@ -62,7 +62,7 @@ async function renderIcon(icon: Icon): Promise<void> {
 
 async function renderDemoPhoto(): Promise<void> {
   await sharp(path.join(FIXTURE_DIRECTORY, 'demo-fridge.svg'))
-    .jpeg({ quality: 92, chromaSubsampling: '4:4:4', mozjpeg: true })
+    .jpeg({ quality: 87, chromaSubsampling: '4:4:4', mozjpeg: true })
     .toFile(path.join(FIXTURE_DIRECTORY, 'demo-fridge.jpg'));
 }
 
