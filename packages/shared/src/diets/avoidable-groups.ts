@@ -65,7 +65,8 @@ export const AVOIDABLE_FOODS: AvoidableFood[] = [
     names: 'pepper, bell pepper, sweet pepper, capsicum',
     members: 'pimento, romesco, ratatouille',
     lookalikes: `black pepper, white pepper, ground pepper, cracked pepper, cayenne pepper,
-      salt and pepper, salt pepper, with pepper, of pepper, pepper flake, sichuan pepper`,
+      salt and pepper, salt pepper, season with pepper, pinch of pepper, pepper flake,
+      sichuan pepper, chilli pepper, chili pepper`,
   },
   {
     names: 'chilli, chili, chile, chily, chilly, hot pepper, spicy',

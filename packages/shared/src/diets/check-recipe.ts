@@ -23,6 +23,14 @@ function parsePassage(text: string): Passage {
   return { tokens, mentions: findMentions(tokens) };
 }
 
+/** The title names what the recipe makes before "with"; what follows may be bought ready-made. */
+function findDishesMade({ tokens, mentions }: Passage): Mention[] {
+  const endIndex = tokens.includes('with') ? tokens.indexOf('with') : tokens.length;
+  return mentions.filter(
+    ({ term, startIndex, isSubstitute }) => startIndex < endIndex && (term.isDish || isSubstitute),
+  );
+}
+
 /**
  * Drops the mentions in the title and steps that refer to a listed ingredient ("the milk" for oat
  * milk) or to the dish being made, because the ingredient list already says what those contain.
@@ -34,10 +42,9 @@ function parseRecipe(recipe: RecipeText): Passage[] {
   }));
   const title = parsePassage(recipe.title);
   const referenceTerms = new Set(
-    [
-      ...ingredients.flatMap(({ mentions }) => mentions),
-      ...title.mentions.filter(({ term }) => term.isDish),
-    ].flatMap(({ term }) => [term.text, ...term.genericTerms]),
+    [...ingredients.flatMap(({ mentions }) => mentions), ...findDishesMade(title)].flatMap(
+      ({ term }) => [term.text, ...term.genericTerms],
+    ),
   );
 
   const prose = [title, ...recipe.steps.map(({ text }) => parsePassage(text))].map(

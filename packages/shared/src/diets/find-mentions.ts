@@ -8,6 +8,8 @@ export interface Mention {
   startIndex: number;
   /** The groups of `term` that no qualifier or substitution has removed. */
   groups: FoodGroup[];
+  /** True when the word before `term` names what it is made of: "cauliflower steak". */
+  isSubstitute: boolean;
 }
 
 /** Tokens that end a phrase, and with it the reach of a qualifier. */
@@ -24,9 +26,12 @@ function removeGroups(mention: Mention, removedGroups: readonly FoodGroup[]): vo
 }
 
 function createMention(term: Term, tokens: string[], startIndex: number): Mention {
-  const mention = { term, startIndex, groups: term.groups };
+  const mention = { term, startIndex, groups: term.groups, isSubstitute: false };
   for (const { bases, removedGroups } of term.substitutions) {
-    if (bases.has(tokens[startIndex - 1] ?? '')) removeGroups(mention, removedGroups);
+    if (bases.has(tokens[startIndex - 1] ?? '')) {
+      removeGroups(mention, removedGroups);
+      mention.isSubstitute = true;
+    }
   }
   return mention;
 }

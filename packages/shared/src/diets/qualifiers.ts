@@ -80,17 +80,16 @@ export const SUBSTITUTIONS: Substitution[] = [
   },
   {
     bases: 'bean, cassava, chickpea, corn, edamame, konjac, lentil, maize, quinoa, rice',
-    products: `pasta, noodle, vermicelli, spaghetti, penne, fusilli, macaroni, tortilla, cracker,
-      couscous, cereal`,
+    products: `pasta, noodle, vermicelli, spaghetti, penne, fusilli, macaroni, tortilla, cracker`,
     removedGroups: ['gluten'],
   },
   {
     bases: `carrot, cellophane, courgette, cucumber, glass, kelp, potato, shirataki, squash, thread,
-      vegetable, vermicelli, zucchini`,
+      vermicelli, zucchini`,
     products: 'noodle',
     removedGroups: ['gluten'],
   },
-  { bases: 'cabbage, collard, lettuce, nori', products: 'wrap, roll', removedGroups: ['gluten'] },
+  { bases: 'cabbage, collard, lettuce, nori', products: 'wrap', removedGroups: ['gluten'] },
   { bases: 'tamari', products: 'soy sauce, soya sauce', removedGroups: ['gluten'] },
   {
     bases: `aubergine, bean, beetroot, cabbage, cauliflower, celeriac, chickpea, eggplant, falafel,
@@ -124,7 +123,7 @@ export const SUBSTITUTIONS: Substitution[] = [
   },
   {
     bases: 'chicken, gammon, lamb, pork, turkey, venison',
-    products: 'mince, steak, burger, meatball, sirloin',
+    products: 'mince, steak, burger, meatball, sirloin, rump, shin',
     removedGroups: ['beef'],
   },
   { bases: 'chia, flax, flaxseed, linseed', products: 'egg', removedGroups: ['egg'] },

@@ -9,8 +9,9 @@ interface DurationMatch {
 
 const SECONDS_PER_MINUTE = 60;
 const SECONDS_PER_HOUR = 3600;
+const SECONDS_PER_DAY = 86_400;
 
-const UNIT = String.raw`(?:hours?|hrs?|h|minutes?|mins?|seconds?|secs?)(?![a-z])`;
+const UNIT = String.raw`(?:days?|hours?|hrs?|h|minutes?|mins?|seconds?|secs?)(?![a-z])`;
 const FILLER = String.raw`(?:(?:more|further|extra|additional|full|good)\s+)?`;
 
 /** Captures the lower bound and the unit of "20 minutes", "35 to 40 minutes" or "5 more mins". */
@@ -22,6 +23,7 @@ const BETWEEN_DURATION = new RegExp(
   String.raw`\bbetween\s+(${AMOUNT_PATTERN})\s+and\s+${AMOUNT_PATTERN}\s*(${UNIT})`,
   'gi',
 );
+const CLOCK_DURATION = /\b(\d{1,2})h([0-5]\d)(?:\s*min(?:ute)?s?|m)?\b/gi;
 
 /** Durations without a numeral. "A second" is absent, because of "a second pan". */
 const DURATION_IDIOMS: [pattern: RegExp, seconds: number][] = [
@@ -33,12 +35,18 @@ const DURATION_IDIOMS: [pattern: RegExp, seconds: number][] = [
   [/\b(?:a )?couple (?:of )?(?:more )?min(?:ute)?s\b/gi, 120],
   [new RegExp(String.raw`\b(?:an?|another) ${FILLER}hour\b`, 'gi'), SECONDS_PER_HOUR],
   [new RegExp(String.raw`\b(?:a|another) ${FILLER}minute\b`, 'gi'), SECONDS_PER_MINUTE],
+  [/\b(?:for a|another) day\b/gi, SECONDS_PER_DAY],
 ];
 
-/** Text before a duration that is an interval or a storage limit, not the length of the step. */
-const SECONDARY_DURATION_PREFIX = /\b(?:every|last|final|within)\s+$/i;
+/** Text before an interval or a part of the step: its duration counts only if no other does. */
+const SECONDARY_DURATION_PREFIX = /\b(?:every|last|final)\s+$/i;
+/** Text before a limit, which is no reason to start a timer: "within 2 hours", "keeps for 3 days". */
+const LIMIT_PREFIX =
+  /\b(?:within|(?:keeps|will keep|lasts|will last)\b[^.,;]*for|(?:keeps?|store)\b[^.,;]*up to)\s+$/i;
+const DAY_LIMIT_PREFIX = /\b(?:up to|(?:keep|store)\b[^.;]*)\s+$/i;
 
 function getUnitSeconds(unit: string): number {
+  if (/^d/i.test(unit)) return SECONDS_PER_DAY;
   if (/^h/i.test(unit)) return SECONDS_PER_HOUR;
   return /^m/i.test(unit) ? SECONDS_PER_MINUTE : 1;
 }
@@ -46,6 +54,12 @@ function getUnitSeconds(unit: string): number {
 function createDurationMatch(match: RegExpMatchArray, seconds: number): DurationMatch {
   const startIndex = match.index ?? 0;
   return { seconds: Math.round(seconds), startIndex, endIndex: startIndex + match[0].length };
+}
+
+function isLimit({ seconds, startIndex, endIndex }: DurationMatch, stepText: string): boolean {
+  const prefix = stepText.slice(0, startIndex);
+  if (/^[ -]old\b/i.test(stepText.slice(endIndex))) return true;
+  return LIMIT_PREFIX.test(prefix) || (seconds >= SECONDS_PER_DAY && DAY_LIMIT_PREFIX.test(prefix));
 }
 
 /** Returns every candidate in text order. Candidates can overlap ("half an hour", "an hour"). */
@@ -56,11 +70,16 @@ function findCandidates(stepText: string): DurationMatch[] {
       const [, amount = '', unit = ''] = match;
       return createDurationMatch(match, parseAmount(amount) * getUnitSeconds(unit));
     });
+  const clockMatches = [...stepText.matchAll(CLOCK_DURATION)].map((match) => {
+    const [, hours, minutes] = match;
+    const seconds = Number(hours) * SECONDS_PER_HOUR + Number(minutes) * SECONDS_PER_MINUTE;
+    return createDurationMatch(match, seconds);
+  });
   const idiomMatches = DURATION_IDIOMS.flatMap(([pattern, seconds]) =>
     [...stepText.matchAll(pattern)].map((match) => createDurationMatch(match, seconds)),
   );
-  return [...numericMatches, ...idiomMatches]
-    .filter(({ seconds }) => seconds > 0)
+  return [...clockMatches, ...numericMatches, ...idiomMatches]
+    .filter((candidate) => candidate.seconds > 0 && !isLimit(candidate, stepText))
     .sort((first, second) => first.startIndex - second.startIndex);
 }
 

@@ -12,7 +12,8 @@ export const BAKED_GOOD_FAMILIES: IngredientFamily[] = [
     isDish: true,
     terms: `pie, tart, tartlet, tarte, galette, turnover, strudel, crumble, cobbler, biscuit,
       shortbread, shortcake, digestive, hobnob, wafer, flapjack, scone, roux, mince pie,
-      eccles cake, apple crisp, ice cream cone`,
+      eccles cake, apple crisp, ice cream cone, rich tea, custard cream, jammie dodger, fig newton,
+      fig roll, basbousa, kunafa, knafeh, maamoul, tarte tatin, halwa`,
   },
   {
     groups: ['gluten', 'dairy', 'egg'],
@@ -23,7 +24,9 @@ export const BAKED_GOOD_FAMILIES: IngredientFamily[] = [
       bread pudding, bread and butter pudding, sticky toffee pudding, christmas pudding,
       cinnamon roll, cinnamon bun, swiss roll, roulade, babka, stollen, parkin, clafoutis,
       pastel de nata, mille feuille, cannoli, stroopwafel, snickerdoodle, gingersnap, ginger nut,
-      dutch baby, souffle, battenberg, lamington, rugelach`,
+      dutch baby, souffle, battenberg, lamington, rugelach, blintz, torta, kuchen, crostata, canele,
+      dorayaki, rock bun, chelsea bun, bundt, zeppole, sfogliatelle, bomboloni, spotted dick,
+      roly poly, steamed pudding, summer pudding, drop scone, hotcake`,
   },
   {
     groups: ['gluten', 'dairy', 'cheese', 'egg'],
@@ -37,7 +40,7 @@ export const BAKED_GOOD_FAMILIES: IngredientFamily[] = [
   },
   {
     groups: ['gluten', 'egg'],
-    terms: 'ladyfinger, lady finger, savoiardi, sponge finger',
+    terms: 'ladyfinger, savoiardi, sponge finger',
   },
   {
     groups: ['gluten'],

@@ -7,7 +7,8 @@ export const DISH_FAMILIES: IngredientFamily[] = [
     isDish: true,
     terms: `kebab, kabob, kofta, kofte, shawarma, souvlaki, biryani, rogan josh, vindaloo, keema,
       hotpot, hot pot, pho, sunday roast, roast dinner, tamale, birria, barbacoa, adobo,
-      mixed grill, irish stew`,
+      mixed grill, irish stew, suya, larb, nihari, pot au feu, leftover roast, cabbage roll, seekh,
+      kleftiko, stifado, scouse, sinigang`,
   },
   {
     groups: ['meat', 'beef'],
@@ -23,16 +24,17 @@ export const DISH_FAMILIES: IngredientFamily[] = [
   {
     groups: ['meat', 'poultry'],
     isDish: true,
-    terms: 'coq au vin, yakitori, cacciatore',
+    terms: 'coq au vin, yakitori, cacciatore, oyakodon, karaage',
   },
   {
     groups: ['alcohol'],
-    terms: 'coq au vin, bourguignon',
+    terms: 'coq au vin, bourguignon, vodka sauce',
   },
   {
     groups: ['meat', 'beef', 'gluten'],
     isDish: true,
-    terms: 'burger, hamburger, sloppy joe, pasty, wellington, bulgogi, spag bol, empanada',
+    terms: `burger, hamburger, sloppy joe, pasty, wellington, bulgogi, spag bol, empanada, bridie,
+      scotch pie, steak bake, salisbury steak, lahmacun`,
   },
   {
     groups: ['meat', 'beef', 'gluten', 'egg'],
@@ -57,28 +59,33 @@ export const DISH_FAMILIES: IngredientFamily[] = [
   {
     groups: ['meat', 'gluten'],
     isDish: true,
-    terms: 'doner, gyro, kibbeh, nugget, dim sum, fajita, scotch broth',
+    terms: `doner, gyro, kibbeh, nugget, dim sum, fajita, scotch broth, haleem, pelmeni, manti,
+      mandu, baozi, jiaozi, khinkali, pot pie, potpie`,
   },
   {
     groups: ['meat', 'gluten', 'egg'],
     isDish: true,
-    terms: 'schnitzel, katsu, tonkatsu, milanese, cordon bleu, kiev, kyiv',
+    terms: 'schnitzel, katsu, tonkatsu, milanese',
+  },
+  {
+    groups: ['meat', 'gluten', 'egg', 'dairy'],
+    isDish: true,
+    terms: 'kiev, kyiv',
   },
   {
     groups: ['meat', 'pork', 'gluten'],
     isDish: true,
-    terms: 'gyoza, potsticker, wonton, char siu, blt, banh mi, corn dog, siu mai, shumai, egg roll',
+    terms: 'gyoza, potsticker, wonton, char siu, blt, banh mi, corn dog, siu mai, shumai',
   },
   {
     groups: ['meat', 'pork', 'gluten', 'egg', 'dairy'],
     isDish: true,
-    terms: `sausage roll, scotch egg, toad in the hole, quiche lorraine, croque monsieur,
-      croque madame, egg benedict`,
+    terms: 'sausage roll, scotch egg, toad in the hole, egg benedict, egg roll',
   },
   {
     groups: ['meat', 'pork', 'gluten', 'egg', 'dairy', 'cheese'],
     isDish: true,
-    terms: 'carbonara',
+    terms: 'carbonara, quiche lorraine, croque monsieur, croque madame, cordon bleu',
   },
   {
     groups: ['meat', 'shellfish'],
@@ -114,18 +121,24 @@ export const DISH_FAMILIES: IngredientFamily[] = [
     groups: ['gluten'],
     isDish: true,
     terms: `sandwich, sarnie, butty, dumpling, spring roll, samosa, tabbouleh, tabouli, fattoush,
-      panzanella, minestrone, ribollita, onion ring, momo, fried chicken, moussaka`,
+      panzanella, minestrone, ribollita, onion ring, momo, moussaka, upma, knish, karaage,
+      pissaladiere, pastilla, chop suey`,
   },
   {
-    groups: ['meat', 'poultry'],
-    terms: 'fried chicken',
+    groups: ['meat', 'poultry', 'gluten'],
+    terms: 'fried chicken, chicken tender, chicken dipper, popcorn chicken',
+  },
+  {
+    groups: ['fish'],
+    terms: 'pissaladiere',
   },
   {
     groups: ['gluten', 'dairy', 'cheese'],
     isDish: true,
     terms: `pizza, calzone, stromboli, quesadilla, burrito, enchilada, chimichanga, toastie,
       mac and cheese, macaroni and cheese, mac n cheese, cauliflower cheese, spanakopita, borek,
-      pierogi, cacio e pepe, arancini, french onion soup, poutine, pasta bake`,
+      pierogi, cacio e pepe, arancini, french onion soup, poutine, pasta bake, gozleme, khachapuri,
+      vareniki, flammkuchen, croque, tiropita, grilled cheese, mozzarella stick`,
   },
   {
     groups: ['gluten', 'egg', 'dairy'],
@@ -148,7 +161,8 @@ export const DISH_FAMILIES: IngredientFamily[] = [
     groups: ['egg'],
     isDish: true,
     terms: `omelette, omelet, frittata, shakshuka, spanish tortilla, tortilla espanola, fried rice,
-      nasi goreng, bibimbap, pad thai, menemen, tamagoyaki, foo yung`,
+      nasi goreng, bibimbap, pad thai, menemen, tamagoyaki, foo yung, chawanmushi, omurice,
+      oyakodon, tortilla de patata`,
   },
   {
     groups: ['gluten', 'soy'],

@@ -10,12 +10,14 @@ export const LOOKALIKE_FAMILIES: IngredientFamily[] = [
       cream of tartar, cream of coconut, cream of rice, cream soda, nice cream, balsamic cream,
       milk thistle, tiger milk, custard apple, romano pepper, romano bean, caramel colour,
       caramel color, cheese grater, ice cream scoop, ice cream maker, pudding rice, pudding basin,
-      risotto rice, tikka paste, tikka powder, chocolate mint`,
+      risotto rice, tikka paste, tikka powder, chocolate mint, butter leaf, cheddar cauliflower,
+      chocolate habanero, honey mango, honey nut squash, honey dew, honey pomelo`,
   },
   {
     groups: [],
     genericTerms: 'chocolate',
-    terms: 'dark chocolate, plain chocolate, bittersweet chocolate, unsweetened chocolate',
+    terms: `cocoa, cacao, dark chocolate, plain chocolate, bittersweet chocolate,
+      unsweetened chocolate`,
   },
   // Eggs
   {
@@ -28,13 +30,15 @@ export const LOOKALIKE_FAMILIES: IngredientFamily[] = [
     terms: `kidney bean, beef tomato, beefsteak tomato, lamb lettuce, lambs lettuce, blood orange,
       coconut meat, pigeon pea, horse gram, celery rib, rib of celery, wing bean, duck sauce,
       poultry seasoning, steak seasoning, steak knife, meat thermometer, stock pot, kebab skewer,
-      chipotle in adobo, adobo sauce, adobo seasoning, paella rice, paella pan, buffalo tomato`,
+      chipotle in adobo, adobo sauce, adobo seasoning, paella rice, paella pan, buffalo tomato,
+      turtle bean, drumstick leaf, turkey fig, blood plum, blood peach, steak fry, steak chip,
+      steak cut, mango cheek, garlic mince`,
   },
   // Fish and shellfish
   {
     groups: [],
     terms: `crab apple, oyster plant, sushi rice, sushi nori, sushi vinegar, sushi ginger,
-      fish slice`,
+      fish slice, fish mint`,
   },
   // Gluten
   {
@@ -44,13 +48,13 @@ export const LOOKALIKE_FAMILIES: IngredientFamily[] = [
       foil wrap, cake tin, cake pan, loaf tin, loaf pan, muffin tin, muffin pan, muffin tray,
       pie dish, pie plate, pie pan, tart tin, tart pan, cookie sheet, cookie cutter, pastry brush,
       pizza stone, pizza cutter, bread knife, pie spice, pie pumpkin, tart apple, tart cherry,
-      pasta sauce, pizza sauce, enchilada sauce, fajita seasoning, bread and butter pickle,
-      bread soda, rolling pin`,
+      pasta sauce, spaghetti sauce, pizza sauce, enchilada sauce, fajita seasoning,
+      bread and butter pickle, bread soda, corn couscous, maize couscous, wafer thin, rice wrapper`,
   },
   {
     groups: [],
     genericTerms: 'noodle',
-    terms: 'rice vermicelli, rice stick',
+    terms: 'rice vermicelli, rice stick, bean thread, shirataki',
   },
   // Nuts and alcohol
   {

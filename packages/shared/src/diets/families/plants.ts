@@ -38,6 +38,6 @@ export const PLANT_FAMILIES: IngredientFamily[] = [
     terms: `mushroom, porcini, cep, shiitake, portobello, portabella, cremini, crimini, chanterelle,
       girolle, morel, enoki, maitake, shimeji, matsutake, champignon, funghi, truffle, wood ear,
       duxelles, quorn, mycoprotein, oyster mushroom, king oyster, chestnut mushroom,
-      chicken of the wood, hen of the wood`,
+      chicken of the wood, hen of the wood, lobster mushroom`,
   },
 ];

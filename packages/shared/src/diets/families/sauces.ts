@@ -26,8 +26,8 @@ export const SAUCE_FAMILIES: IngredientFamily[] = [
   },
   {
     groups: ['fish'],
-    terms: `nam pla, nuoc mam, nuoc cham, garum, colatura, patis, tapenade, puttanesca,
-      bagna cauda`,
+    terms: `nam pla, nuoc mam, nuoc cham, garum, colatura, patis, tapenade, puttanesca, bagna cauda,
+      gentleman relish, anchoiade, padaek, prahok, nam jim, tonnato`,
   },
   {
     groups: ['fish', 'gluten'],
@@ -45,13 +45,14 @@ export const SAUCE_FAMILIES: IngredientFamily[] = [
   {
     groups: ['egg'],
     genericTerms: 'mayonnaise, mayo',
-    terms: 'mayonnaise, mayo, kewpie, miracle whip, salad cream',
+    terms: 'mayonnaise, mayo, kewpie, miracle whip, salad cream, mayonaise',
   },
   {
     groups: ['egg'],
     isDish: true,
     terms: `aioli, alioli, tartar sauce, tartare sauce, remoulade, marie rose, thousand island,
-      burger sauce, rouille, coleslaw, potato salad, russian dressing`,
+      burger sauce, rouille, coleslaw, potato salad, russian dressing, gribiche, kaya, fry sauce,
+      slaw`,
   },
   {
     groups: ['egg', 'dairy'],
@@ -101,6 +102,7 @@ export const SAUCE_FAMILIES: IngredientFamily[] = [
   {
     groups: ['sesame'],
     isDish: true,
-    terms: 'hummus, houmous, humous, hommus, baba ganoush, baba ghanoush, moutabal, dukkah',
+    terms: `hummus, houmous, humous, hommus, baba ganoush, baba ghanoush, moutabal, dukkah,
+      hummous`,
   },
 ];

@@ -4,7 +4,8 @@ export const SWEET_AND_DRINK_FAMILIES: IngredientFamily[] = [
   {
     groups: ['dairy'],
     genericTerms: 'chocolate',
-    terms: 'chocolate, milk chocolate, white chocolate, chocolate truffle',
+    terms: `chocolate, milk chocolate, white chocolate, chocolate truffle, smarties, m and m,
+      m and ms, galaxy bar, snickers`,
   },
   {
     groups: ['dairy'],
@@ -12,7 +13,7 @@ export const SWEET_AND_DRINK_FAMILIES: IngredientFamily[] = [
     terms: `caramel, toffee, fudge, butterscotch, ganache, buttercream, frosting, dulce de leche,
       gelato, kulfi, sherbet, sundae, milkshake, rice pudding, kheer, posset, syllabub, blancmange,
       barfi, burfi, rasgulla, rasmalai, latte, cappuccino, flat white, macchiato, mocha, frappe,
-      frappuccino, hot chocolate, parfait`,
+      frappuccino, hot chocolate, parfait, cajeta, masala chai, ras malai, cortado, horchata`,
   },
   {
     groups: ['dairy', 'egg'],
@@ -51,7 +52,8 @@ export const SWEET_AND_DRINK_FAMILIES: IngredientFamily[] = [
   {
     groups: ['gluten', 'alcohol'],
     genericTerms: 'beer',
-    terms: 'beer, ale, lager, stout, porter, pilsner, ipa, guinness, shandy, shaoxing',
+    terms: `beer, ale, lager, stout, porter, pilsner, ipa, guinness, shandy, shaoxing, hefeweizen,
+      weissbier, kvass, saison, pils`,
   },
   {
     groups: ['alcohol'],
@@ -61,7 +63,7 @@ export const SWEET_AND_DRINK_FAMILIES: IngredientFamily[] = [
       triple sec, grand marnier, curacao, kahlua, limoncello, campari, aperol, pernod, pastis, ouzo,
       sambuca, schnapps, absinthe, angostura, pimm, sangria, creme de cassis, creme de menthe,
       creme de cacao, chardonnay, sauvignon, merlot, pinot, riesling, rioja, shiraz, malbec,
-      chianti`,
+      chianti, cream sherry`,
   },
   {
     groups: ['alcohol', 'tree_nut'],
