@@ -50,6 +50,20 @@ describe('resolveFoodCategory', () => {
     },
   );
 
+  it.each(['Pork belly', 'Skin on salmon', 'Pack of 6 sausages', 'Fish cakes', 'Hake', 'Raw meat'])(
+    'finds the meat in %s',
+    (name) => {
+      expect(resolveFoodCategory(name)).toBe('meat');
+    },
+  );
+
+  it.each(['beef tomatoes', 'duck eggs', 'burger buns', 'steak sauce', 'meat-free nuggets'])(
+    'finds no meat in %s',
+    (name) => {
+      expect(resolveFoodCategory(name)).not.toBe('meat');
+    },
+  );
+
   it("keeps the model's category for a name outside the catalog", () => {
     expect(resolveFoodCategory('cauliflower steak', 'produce')).toBe('produce');
   });
