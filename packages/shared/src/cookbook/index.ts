@@ -1,1 +1,1 @@
-export {};
+export { selectTemplateRecipes } from './select-template-recipes';

@@ -1,0 +1,44 @@
+import { normalizeFoodName, singularizeWord } from '../catalog';
+
+const PROPER_WORD =
+  /\b(brussels|caesar|chinese|dijon|english|french|greek|italian|parma|parmesan|swiss|thai|worcestershire)\b/g;
+const STORAGE_PREFIX = /^(cooked|dried|fresh|frozen|raw|tinned|canned) /;
+const FORM_SUFFIX = / (bulb|clove|fillet|floret|rasher|spear|stalk|stick|on the cob)s?$/;
+const INVARIANT_ENDING = /(greens|leaves|cuts)$/;
+
+const normalizedNameCache = new Map<string, string>();
+
+/** `normalizeFoodName`, memoized. Only for the cookbook's own names, which bound the cache. */
+export function normalizeTemplateName(name: string): string {
+  const normalizedName = normalizedNameCache.get(name) ?? normalizeFoodName(name);
+  normalizedNameCache.set(name, normalizedName);
+  return normalizedName;
+}
+
+export function capitalizeText(text: string): string {
+  return text.charAt(0).toUpperCase() + text.slice(1);
+}
+
+/** Formats an item's name for the middle of a sentence: "GREEK  Yoghurt!" is "Greek yoghurt". */
+export function formatItemName(itemName: string): string {
+  return itemName
+    .toLowerCase()
+    .replace(/[^\p{L}\p{M}\p{N}'’%-]+/gu, ' ')
+    .trim()
+    .replace(PROPER_WORD, capitalizeText);
+}
+
+/** Drops the words that a title does without: "frozen cod fillets" is "cod". */
+export function shortenName(name: string): string {
+  return name.replace(STORAGE_PREFIX, '').replace(FORM_SUFFIX, '');
+}
+
+/** The form that qualifies a dish: "peas" is "pea", as in "pea soup". */
+export function singularizeName(name: string): string {
+  return INVARIANT_ENDING.test(name) ? name : name.replace(/[a-z]+$/, singularizeWord);
+}
+
+export function joinNames(names: string[]): string {
+  const leadingNames = names.slice(0, -1).join(', ');
+  return [leadingNames, ...names.slice(-1)].filter(Boolean).join(' and ');
+}

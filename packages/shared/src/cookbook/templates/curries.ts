@@ -1,0 +1,157 @@
+import { YOGHURTS } from '../foods/dairy';
+import { QUICK_PROTEINS } from '../foods/proteins';
+import {
+  PEPPERS,
+  PODS,
+  SQUASHES,
+  STEWING_VEGETABLES,
+  TOMATOES,
+  WILTING_LEAVES,
+} from '../foods/vegetables';
+import type { RecipeTemplate } from '../types';
+import {
+  buildAround,
+  CORIANDER,
+  FRESH_CHILLI,
+  GARLIC,
+  garnishIfPresent,
+  GINGER,
+  includeIfPresent,
+  LEMON,
+  LIME,
+  ONION,
+  preferOneOf,
+  requireNeutralOil,
+  requireOneOf,
+  requireWater,
+  SEASONING,
+  SIDE_RICE,
+} from './slots';
+import { FRY_PROTEIN } from './steps';
+
+const CURRY_POWDER = requireOneOf('1 tbsp', 'curry powder', 'garam masala');
+const CURRY_VEGETABLES = [...STEWING_VEGETABLES, 'peas', 'okra', 'plantains', 'broccoli'];
+
+export const CURRY_TEMPLATES: RecipeTemplate[] = [
+  {
+    title: '{protein, vegetables} curry',
+    kind: 'curry',
+    styles: ['batch'],
+    untimedMinutes: 10,
+    slots: {
+      protein: includeIfPresent([...QUICK_PROTEINS, 'paneer']),
+      vegetables: buildAround(CURRY_VEGETABLES, {
+        maxCount: 3,
+        amount: 1.3,
+        defaults: ['potatoes', 'cauliflower'],
+      }),
+      onion: ONION,
+      garlic: GARLIC,
+      ginger: GINGER,
+      spice: CURRY_POWDER,
+      tomatoes: preferOneOf('200 g', 'tinned tomatoes'),
+      coconutMilk: buildAround(['coconut milk', 'single cream', 'double cream', 'cream'], {
+        defaults: ['coconut milk'],
+        amount: '200 ml',
+      }),
+      rice: SIDE_RICE,
+      herbs: CORIANDER,
+      oil: requireNeutralOil('2 tbsp'),
+      seasoning: SEASONING,
+    },
+    steps: [
+      '{prep: vegetables, onion, garlic, ginger}.',
+      'Put the {rice} on to cook as the packet says. Heat the {oil} in a deep pan.',
+      FRY_PROTEIN,
+      'Fry the {onion, vegetables.soft} for 7 minutes, until golden. Add the {garlic, ginger, spice} and stir until fragrant.',
+      'Add the {tomatoes, coconutMilk, vegetables.firm} and a splash of water. Cover and simmer for 15 minutes.',
+      'Add the {vegetables.crisp}, cover and simmer for 6 minutes, until tender.',
+      'Stir in the {protein, vegetables.delicate} and simmer for 3 minutes. Season well. Scatter with the chopped {herbs}. Serve with the {rice}.',
+    ],
+  },
+  {
+    title: '{vegetables} dal',
+    kind: 'curry',
+    styles: ['batch'],
+    untimedMinutes: 8,
+    slots: {
+      vegetables: buildAround(
+        [
+          ...WILTING_LEAVES,
+          ...TOMATOES,
+          ...SQUASHES,
+          'carrots',
+          'cauliflower',
+          'kale',
+          'spring greens',
+          'green beans',
+          'peas',
+        ],
+        { maxCount: 2, defaults: ['frozen spinach', 'carrots'] },
+      ),
+      lentils: requireOneOf('160 g', 'red lentils'),
+      water: requireWater('700 ml'),
+      turmeric: preferOneOf('1 tsp', 'ground turmeric'),
+      onion: ONION,
+      garlic: GARLIC,
+      ginger: GINGER,
+      chilli: FRESH_CHILLI,
+      spice: requireOneOf('2 tsp', 'cumin seeds', 'garam masala'),
+      lemon: LEMON,
+      topping: garnishIfPresent('4 tbsp', YOGHURTS),
+      fat: { ...requireNeutralOil('2 tbsp'), accepts: ['ghee', 'butter'] },
+      seasoning: SEASONING,
+    },
+    steps: [
+      '{prep: vegetables, onion, garlic, ginger, chilli}.',
+      'Rinse the {lentils}. Simmer with the {water, turmeric, vegetables.firm} for 18 minutes, stirring now and then, until soft.',
+      'Add the {vegetables.crisp, vegetables.delicate}, cover and cook for 6 minutes, until tender.',
+      'Heat the {fat} in a small pan. Fry the {onion} for 7 minutes, until golden. Add the {spice, garlic, ginger, chilli} and sizzle until fragrant.',
+      'Stir the sizzling spices into the dal and season well. Add a squeeze of {lemon}. Serve with the {topping}.',
+    ],
+  },
+  {
+    title: 'Thai-style {protein, vegetables} curry',
+    kind: 'curry',
+    styles: ['adventurous', 'quick'],
+    untimedMinutes: 8,
+    slots: {
+      protein: includeIfPresent(QUICK_PROTEINS.filter((name) => name !== 'lamb')),
+      vegetables: buildAround(
+        [
+          ...PEPPERS,
+          ...PODS,
+          ...SQUASHES,
+          'aubergines',
+          'courgettes',
+          'broccoli',
+          'pak choi',
+          'spinach',
+          'mushrooms',
+          'bean sprouts',
+        ],
+        { maxCount: 3, amount: 1.2, defaults: ['sweet potatoes', 'green beans'] },
+      ),
+      paste: buildAround(['curry paste'], {
+        defaults: ['Thai curry paste', 'vegan Thai curry paste'],
+        amount: '2 tbsp',
+      }),
+      coconutMilk: buildAround(['coconut milk'], { defaults: ['coconut milk'], amount: '400 ml' }),
+      lemongrass: includeIfPresent(['lemongrass'], { amount: '2 stalks' }),
+      sauce: preferOneOf('1 tbsp', 'fish sauce', 'soy sauce', 'tamari'),
+      lime: LIME,
+      herbs: garnishIfPresent('10 g', ['coriander', 'basil']),
+      rice: preferOneOf('150 g', 'jasmine rice'),
+      oil: requireNeutralOil('1 tbsp'),
+    },
+    steps: [
+      '{prep: vegetables}. Put the {rice} on to cook as the packet says. Heat the {oil} in a deep pan.',
+      FRY_PROTEIN,
+      'Fry the {vegetables.soft} for 5 minutes. Add the {paste} and stir until fragrant. Bruise the {lemongrass} and drop in.',
+      'Pour in the {coconutMilk} and bring to a simmer. Add the {vegetables.firm}, cover and cook for 12 minutes.',
+      'Add the {vegetables.crisp} and simmer for 5 minutes, until just tender.',
+      'Stir in the {protein, vegetables.delicate} and simmer for 3 minutes. Lift out the {lemongrass}.',
+      'Season with the {sauce}. Squeeze in the {lime}. Tear in the {herbs}. Serve over the {rice}.',
+    ],
+  },
+];

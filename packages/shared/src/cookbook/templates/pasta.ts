@@ -1,0 +1,242 @@
+import { CREAMS } from '../foods/dairy';
+import { MINCES, SHELLFISH } from '../foods/proteins';
+import {
+  CHILLIES,
+  GREEN_VEGETABLES,
+  PEPPERS,
+  PODS,
+  TOMATOES,
+  WILTING_LEAVES,
+} from '../foods/vegetables';
+import type { RecipeTemplate } from '../types';
+import {
+  buildAround,
+  CHILLI_FLAKES,
+  COOKING_HERBS,
+  GARLIC,
+  garnishIfPresent,
+  includeIfPresent,
+  ITALIAN_HERBS,
+  LEMON,
+  ONION,
+  PASTA,
+  PASTA_CHEESE,
+  preferOneOf,
+  requireOliveOil,
+  requireOneOf,
+  SEASONING,
+} from './slots';
+import { BOIL_PASTA, FRY_PROTEIN, STEAM_CRISP_VEGETABLES } from './steps';
+
+const FINISH_WITH_CHEESE = '{prep: cheese}. Serve topped with the {cheese}.';
+
+export const PASTA_TEMPLATES: RecipeTemplate[] = [
+  {
+    title: '{extras, vegetables} pasta in tomato sauce',
+    kind: 'pasta',
+    styles: ['quick', 'batch'],
+    untimedMinutes: 8,
+    slots: {
+      pasta: { ...PASTA, isMain: true },
+      vegetables: includeIfPresent(
+        [...PEPPERS, ...WILTING_LEAVES, 'courgettes', 'aubergines', 'mushrooms', 'fennel'],
+        { maxCount: 2 },
+      ),
+      extras: buildAround(['olives', 'anchovies', 'tinned tuna', 'capers'], {
+        defaults: ['olives'],
+        amount: '50 g',
+      }),
+      tomatoes: buildAround([...TOMATOES, 'tinned tomatoes', 'pasta sauce'], {
+        defaults: ['tinned tomatoes'],
+        amount: '400 g',
+      }),
+      garlic: GARLIC,
+      chilli: CHILLI_FLAKES,
+      herbs: ITALIAN_HERBS,
+      oil: requireOliveOil('2 tbsp'),
+      seasoning: SEASONING,
+    },
+    steps: [
+      '{prep: vegetables, tomatoes, garlic}. Drain and chop the {extras}.',
+      'Heat the {oil} in a wide pan. Fry the {vegetables.soft} for 7 minutes, until golden. Stir in the {garlic, chilli} until fragrant.',
+      'Add the {tomatoes, extras} and simmer for 12 minutes, until thick. Stir in the {vegetables.delicate} to wilt.',
+      BOIL_PASTA,
+      'Toss the {pasta} in the sauce with a splash of the cooking water, and season. Tear over the {herbs}.',
+    ],
+  },
+  {
+    title: 'Creamy {protein, vegetables} pasta',
+    kind: 'pasta',
+    styles: ['quick'],
+    untimedMinutes: 12,
+    slots: {
+      pasta: PASTA,
+      protein: includeIfPresent([
+        'bacon',
+        'ham',
+        'chicken',
+        'chicken breasts',
+        'cooked chicken',
+        'sausages',
+        'prawns',
+      ]),
+      vegetables: buildAround([...GREEN_VEGETABLES, 'mushrooms'], {
+        maxCount: 2,
+        defaults: ['frozen peas', 'mushrooms'],
+      }),
+      cream: buildAround([...CREAMS, 'cream cheese', 'mascarpone', 'ricotta', 'soured cream'], {
+        defaults: ['crème fraîche', 'oat cream', 'soya cream'],
+        amount: '120 g',
+      }),
+      garlic: GARLIC,
+      lemon: LEMON,
+      cheese: PASTA_CHEESE,
+      oil: requireOliveOil('1 tbsp'),
+      seasoning: SEASONING,
+    },
+    steps: [
+      '{prep: vegetables, garlic}. Heat the {oil} in a wide pan.',
+      FRY_PROTEIN,
+      'Fry the {vegetables.soft} for 6 minutes, until golden.',
+      STEAM_CRISP_VEGETABLES,
+      BOIL_PASTA,
+      'Add the {garlic} to the wide pan and stir until fragrant. Add the {cream, protein, vegetables.delicate} and warm gently for 3 minutes.',
+      `Toss in the {pasta}, loosen with the cooking water and season. Add a squeeze of {lemon}. ${FINISH_WITH_CHEESE}`,
+    ],
+  },
+  {
+    title: '{leaves} pesto pasta',
+    kind: 'pasta',
+    styles: ['quick'],
+    untimedMinutes: 18,
+    slots: {
+      pasta: PASTA,
+      leaves: buildAround(
+        ['basil', 'parsley', 'coriander', 'mint', 'herbs', 'rocket', 'watercress', 'spinach'],
+        {
+          maxCount: 2,
+          amount: 0.8,
+          prep: 'Rinse and dry the *',
+        },
+      ),
+      nuts: preferOneOf('30 g', 'walnuts', 'almonds', 'sunflower seeds'),
+      cheese: PASTA_CHEESE,
+      garlic: preferOneOf('1 clove', 'garlic'),
+      lemon: LEMON,
+      tomatoes: garnishIfPresent(0.7, TOMATOES),
+      oil: requireOliveOil('4 tbsp'),
+      seasoning: SEASONING,
+    },
+    steps: [
+      '{prep: leaves, tomatoes, cheese}. Warm the {nuts} in a dry pan for 3 minutes, until golden.',
+      'Blend the {leaves, nuts, garlic, cheese, oil} to a rough paste, and season. Add a squeeze of {lemon}.',
+      BOIL_PASTA,
+      'Off the heat, toss the {pasta} with the paste and enough cooking water to make it glossy. Fold in the {tomatoes}.',
+    ],
+  },
+  {
+    title: '{pesto} pasta with {vegetables}',
+    kind: 'pasta',
+    styles: ['quick'],
+    untimedMinutes: 15,
+    slots: {
+      pasta: PASTA,
+      pesto: buildAround(['pesto'], { amount: '4 tbsp' }),
+      vegetables: buildAround(
+        [...PODS, ...WILTING_LEAVES, 'peas', 'broccoli', 'asparagus', 'broad beans'],
+        {
+          maxCount: 2,
+          defaults: ['frozen peas', 'green beans'],
+        },
+      ),
+      cheese: garnishIfPresent(0.7, ['mozzarella', 'parmesan', 'feta']),
+      seasoning: SEASONING,
+    },
+    steps: [
+      '{prep: vegetables}. Bring a large pan of water to the boil.',
+      'Boil the {vegetables} for 3 minutes, until just tender, then scoop into a bowl.',
+      BOIL_PASTA,
+      `Toss the {pasta, vegetables, pesto} with a splash of the cooking water, and season. ${FINISH_WITH_CHEESE}`,
+    ],
+  },
+  {
+    title: 'Pasta with {meat} ragù',
+    kind: 'pasta',
+    styles: ['batch'],
+    untimedMinutes: 10,
+    slots: {
+      meat: buildAround([...MINCES, 'sausages']),
+      vegetables: includeIfPresent(['carrots', 'celery', 'mushrooms', 'courgettes', 'fennel'], {
+        maxCount: 2,
+        amount: 0.6,
+        prep: 'Finely chop the *',
+      }),
+      pasta: PASTA,
+      tomatoes: requireOneOf('400 g', 'tinned tomatoes', 'pasta sauce'),
+      wine: garnishIfPresent('100 ml', ['red wine', 'wine']),
+      onion: ONION,
+      garlic: GARLIC,
+      herbs: COOKING_HERBS,
+      cheese: PASTA_CHEESE,
+      oil: requireOliveOil('1 tbsp'),
+      seasoning: SEASONING,
+    },
+    steps: [
+      '{prep: vegetables, onion, garlic, meat}.',
+      'Fry the {meat} in the {oil} for {minutes: meat} minutes, breaking up any lumps, until {doneness: meat}.',
+      'Add the {onion, vegetables} and cook for 6 minutes. Stir in the {garlic, herbs}. Pour in the {wine} and boil down by half.',
+      'Add the {tomatoes} and a splash of water. Season, half cover and simmer for 30 minutes, until rich.',
+      BOIL_PASTA,
+      `Toss the {pasta} in the sauce with a splash of the cooking water. ${FINISH_WITH_CHEESE}`,
+    ],
+  },
+  {
+    title: '{seafood, flavours} pasta',
+    kind: 'pasta',
+    styles: ['quick', 'adventurous'],
+    untimedMinutes: 15,
+    slots: {
+      pasta: PASTA,
+      seafood: includeIfPresent(SHELLFISH),
+      flavours: buildAround(['garlic', ...CHILLIES], { maxCount: 2, defaults: ['garlic'] }),
+      lemon: LEMON,
+      tomatoes: garnishIfPresent(0.7, TOMATOES),
+      herbs: {
+        ...preferOneOf('10 g', 'parsley'),
+        accepts: ['parsley', 'basil', 'chives', 'herbs'],
+      },
+      oil: requireOliveOil('4 tbsp'),
+      seasoning: SEASONING,
+    },
+    steps: [
+      '{prep: flavours, tomatoes, seafood}.',
+      BOIL_PASTA,
+      'Warm the {flavours} gently in the {oil} for 2 minutes, until fragrant but not brown. Stir in the {tomatoes}.',
+      'Turn up the heat, add the {seafood} and cook for {minutes: seafood} minutes, until {doneness: seafood}.',
+      'Toss in the {pasta} with enough cooking water to make it glossy, and season. Add a squeeze of {lemon}. Finish with the chopped {herbs}.',
+    ],
+  },
+  {
+    title: '{extras} carbonara',
+    kind: 'pasta',
+    styles: ['quick'],
+    untimedMinutes: 15,
+    slots: {
+      pasta: PASTA,
+      eggs: buildAround(['egg yolks', 'eggs'], { amount: '2' }),
+      extras: buildAround(['bacon', 'mushrooms', 'courgettes', 'leeks'], {
+        maxCount: 2,
+        defaults: ['bacon', 'mushrooms'],
+      }),
+      cheese: { ...PASTA_CHEESE, amount: '50 g', isMain: true },
+      oil: requireOliveOil('1 tbsp'),
+      seasoning: SEASONING,
+    },
+    steps: [
+      '{prep: extras, cheese}. Beat the {eggs, cheese} in a bowl and season well.',
+      'Fry the {extras} in the {oil} for 7 minutes, until well browned. Turn the heat to its lowest.',
+      BOIL_PASTA,
+      'Add the {pasta}, the beaten {eggs} and a good splash of the cooking water. Toss until the sauce is thick, glossy and 71°C/160°F.',
+    ],
+  },
+];
