@@ -18,20 +18,18 @@ export interface Exclusions {
 }
 
 const LIST_SEPARATORS = new Set([PAUSE_TOKEN, STOP_TOKEN, 'and', 'or']);
-const FILLER_WORDS = new Set(
-  splitTermList(
-    'no, any, all, to, free, fresh, allergy, allergic, intolerance, intolerant, food, product',
-  ),
-);
+/** What people type around a name: "I'm allergic to nuts", "no egg please", "soy-free". */
+const LEADING_FILLER =
+  /^(?:(?:i|im|am|we|are|is|no|not|do|dont|cant|eat|like|hate|avoid|any|all|fresh|allergic|allergy|intolerant|to) )+/;
+const TRAILING_FILLER = /(?: (?:allergy|intolerance|intolerant|free|food|product|please))+$/;
 
 /** Reads the names in what a user typed: "nut allergy" is "nut"; "egg, soy" is two names. */
 function parseAvoidedNames(avoidedIngredient: string): string[] {
   return tokenizeText(avoidedIngredient)
-    .filter((token) => !FILLER_WORDS.has(token))
     .map((token) => (LIST_SEPARATORS.has(token) ? PAUSE_TOKEN : token))
     .join(' ')
     .split(PAUSE_TOKEN)
-    .map((name) => name.trim())
+    .map((name) => name.trim().replace(LEADING_FILLER, '').replace(TRAILING_FILLER, ''))
     .filter(Boolean);
 }
 

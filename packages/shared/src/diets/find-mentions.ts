@@ -54,8 +54,8 @@ function readQualifiers(
 }
 
 /**
- * Finds the terms in `tokens`. A qualifier applies to the rest of its phrase; one that ends its
- * phrase applies to the food before it, as in "pasta (gluten-free)".
+ * Finds the terms in `tokens`. A qualifier applies to the rest of its phrase; one before
+ * punctuation applies to the food before it, as in "pasta (gluten-free)".
  */
 export function findMentions(tokens: string[]): Mention[] {
   const mentions: Mention[] = [];
@@ -76,7 +76,7 @@ export function findMentions(tokens: string[]): Mention[] {
       index += 1;
     } else if (term.removedGroups.length > 0) {
       const { removedGroups, endIndex } = readQualifiers(tokens, index);
-      if (PHRASE_BOUNDARIES.has(tokens[endIndex] ?? STOP_TOKEN)) {
+      if ([PAUSE_TOKEN, STOP_TOKEN].includes(tokens[endIndex] ?? STOP_TOKEN)) {
         precedingMentions.forEach((mention) => removeGroups(mention, removedGroups));
       }
       phraseRemovedGroups = [...phraseRemovedGroups, ...removedGroups];

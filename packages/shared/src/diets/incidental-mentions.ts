@@ -4,11 +4,12 @@ import { PAUSE_TOKEN, STOP_TOKEN } from './tokenize';
 
 /**
  * Foods in an ingredient list, but in a step a stage of the recipe's own mixture ("the dough"), a
- * part of a listed food ("the ribs" of kale) or an ordinary word ("a dab of", "poke holes").
+ * part of a listed food ("the bones") or an ordinary word ("a dab of", "poke holes").
  */
 const AMBIGUOUS_TERMS = new Set(
-  splitTermList(`dough, batter, crust, crumb, patty, loaf, curd, fillet, bone, rib, cheek, knuckle,
-    chop, chuck, dab, poke, paint, glue, smelt, perch, cleaner, dripping, milky, skimmed, hot pot`),
+  splitTermList(`dough, batter, crust, crumb, patty, loaf, curd, fillet, bone, cheek, knuckle,
+    chop, chuck, dab, poke, paint, glue, smelt, perch, cleaner, dripping, milky, skimmed, hot pot,
+    sub, elbow, slider, soldier`),
 );
 
 /** Verbs that add no food. "Butter the dish" and "flour the board" do, so they are absent. */

@@ -90,6 +90,11 @@ export const SUBSTITUTIONS: Substitution[] = [
     removedGroups: ['gluten'],
   },
   { bases: 'cabbage, collard, lettuce, nori', products: 'wrap', removedGroups: ['gluten'] },
+  {
+    bases: 'hemp, pea, plant, rice, soy, soya',
+    products: 'protein powder',
+    removedGroups: DAIRY_GROUPS,
+  },
   { bases: 'tamari', products: 'soy sauce, soya sauce', removedGroups: ['gluten'] },
   {
     bases: `aubergine, bean, beetroot, cabbage, cauliflower, celeriac, chickpea, eggplant, falafel,

@@ -1,5 +1,6 @@
 import pluralize from 'pluralize';
 
+import { findCatalogEntry } from '../catalog';
 import { AMOUNT_PATTERN, parseAmount, RANGE_SEPARATOR_PATTERN } from './amount';
 import { formatFraction, roundAmount, type UnitKind } from './round-amount';
 
@@ -9,7 +10,7 @@ const CUSTOMARY_UNIT =
   'cups?|tsps?|tbsps?|tbs|teaspoons?|tablespoons?|(?:fl )?oz|ounces?|lbs?|pounds?|pints?|quarts?';
 const MEASURE_UNIT = String.raw`(?:${SMALL_METRIC_UNIT}|${LARGE_METRIC_UNIT}|${CUSTOMARY_UNIT})\b`;
 const CONTAINER = String.raw`\b(?:tin|can|jar|pack|packet|package|bag|bottle|carton|tub|pot|block|box|pouch|punnet)(?:e?s)?\b`;
-const PORTION = String.raw`\b(?:clove|slice|sprig|stick|stalk|rasher|fillet|handful|bunch|head|piece|sheet|knob|pinch|dash)(?:e?s)?\b`;
+const PORTION = String.raw`\b(?:clove|slice|sprig|stick|stalk|rasher|fillet|handful|bunch|head|piece|sheet|knob|pinch|dash|splash|drop|breast|thigh|steak|chop|leaf|leaves|bulb|ball|cube|wedge|ear|cob|nest|scoop|strip|spear|portion|serving|sachet|loaf|loaves|glass|mug)(?:e?s)?\b`;
 
 /** Captures the lower bound, the separator and the upper bound. */
 const AMOUNT_OR_RANGE = String.raw`(${AMOUNT_PATTERN})(?:(${RANGE_SEPARATOR_PATTERN})(${AMOUNT_PATTERN}))?`;
@@ -29,14 +30,15 @@ const IMPLICIT_ONE = new RegExp(
 /** Marks a weight or volume as that of one unit, which stays the same when the count changes. */
 const PER_UNIT_SIZE = new RegExp(String.raw`^\s*(?:[x×]\s*\d|\(?\d)|\beach\b|${CONTAINER}`, 'i');
 const COUNTED_NOUN = new RegExp(`${CONTAINER}|${PORTION}`, 'i');
-const NON_NOUN =
-  /^(?:small|medium|large|big|whole|ripe|fresh|thick|thin|each|dozen|cm|mm|inch|in|x|optional|.*ed)$/i;
 /** Text after a number that makes it something other than a quantity: "70% cocoa", "2 cm deep". */
 const NON_QUANTITY_SUFFIX = /^\s*(?:%|°|per\b|(?:cm|mm|inch(?:es)?) (?:deep|thick)\b)/i;
 
+const SMALL_METRIC_WORD = new RegExp(`^(?:${SMALL_METRIC_UNIT})$`, 'i');
+const LARGE_METRIC_WORD = new RegExp(`^(?:${LARGE_METRIC_UNIT})$`, 'i');
+
 function getUnitKind(unit: string): UnitKind {
-  if (new RegExp(`^(?:${SMALL_METRIC_UNIT})$`, 'i').test(unit)) return 'small_metric';
-  return new RegExp(`^(?:${LARGE_METRIC_UNIT})$`, 'i').test(unit) ? 'large_metric' : 'customary';
+  if (SMALL_METRIC_WORD.test(unit)) return 'small_metric';
+  return LARGE_METRIC_WORD.test(unit) ? 'large_metric' : 'customary';
 }
 
 function inflectNoun(noun: string, amount: number): string {
@@ -96,7 +98,7 @@ function inflectCountedNoun(text: string, count: number): string {
   return text.replace(
     /^([a-z\s-]*?)([a-z]+)(?=\s*(?:$|[,(])|\s+(?:of|or|for|to|plus)\b)/i,
     (phrase, adjectives: string, noun: string) =>
-      NON_NOUN.test(noun) ? phrase : `${adjectives}${inflectNoun(noun, count)}`,
+      findCatalogEntry(noun) ? `${adjectives}${inflectNoun(noun, count)}` : phrase,
   );
 }
 

@@ -5,7 +5,12 @@ export const BAKED_GOOD_FAMILIES: IngredientFamily[] = [
     groups: ['gluten', 'dairy'],
     genericTerms: 'pastry',
     terms: `pastry, puff pastry, shortcrust, pie crust, piecrust, pie shell, tart shell,
-      pate brisee, vol au vent, croissant, pain au chocolat, pain au raisin, palmier`,
+      pate brisee, vol au vent, croissant, pain au chocolat, pain au raisin, palmier, cheese straw,
+      cheese twist`,
+  },
+  {
+    groups: ['cheese'],
+    terms: 'cheese straw, cheese twist',
   },
   {
     groups: ['gluten', 'dairy'],
@@ -26,7 +31,8 @@ export const BAKED_GOOD_FAMILIES: IngredientFamily[] = [
       pastel de nata, mille feuille, cannoli, stroopwafel, snickerdoodle, gingersnap, ginger nut,
       dutch baby, souffle, battenberg, lamington, rugelach, blintz, torta, kuchen, crostata, canele,
       dorayaki, rock bun, chelsea bun, bundt, zeppole, sfogliatelle, bomboloni, spotted dick,
-      roly poly, steamed pudding, summer pudding, drop scone, hotcake`,
+      roly poly, steamed pudding, summer pudding, drop scone, hotcake, lemon drizzle, yorkshire,
+      yorkie, red velvet`,
   },
   {
     groups: ['gluten', 'dairy', 'cheese', 'egg'],
@@ -44,7 +50,9 @@ export const BAKED_GOOD_FAMILIES: IngredientFamily[] = [
   },
   {
     groups: ['gluten'],
-    terms: 'oreo, biscoff, speculoos, cookie butter',
+    terms: `oreo, biscoff, speculoos, cookie butter, ginger snap, brandy snap, energy bar,
+      protein bar, breakfast bar, crispy onion, crispy fried onion, french fried onion, suet,
+      wasabi pea, bombay mix`,
   },
   {
     groups: ['gluten', 'dairy', 'egg', 'tree_nut'],

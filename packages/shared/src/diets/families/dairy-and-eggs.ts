@@ -6,7 +6,7 @@ export const DAIRY_AND_EGG_FAMILIES: IngredientFamily[] = [
     terms: `dairy, milk, milky, buttermilk, butterfat, milkfat, whey, casein, caseinate, lactose,
       lactalbumin, curd, condensed milk, evaporated milk, half and half, creamer, khoa, khoya, mawa,
       leche, lait, goat milk, buffalo milk, sheep milk, skimmed, whole milk, cow milk, skimmed milk,
-      skim milk, chhena, chenna, formula`,
+      skim milk, chhena, chenna, formula, whitener, coffee mate, protein shake, protein powder`,
   },
   {
     groups: ['dairy'],

@@ -34,7 +34,7 @@ export const DISH_FAMILIES: IngredientFamily[] = [
     groups: ['meat', 'beef', 'gluten'],
     isDish: true,
     terms: `burger, hamburger, sloppy joe, pasty, wellington, bulgogi, spag bol, empanada, bridie,
-      scotch pie, steak bake, salisbury steak, lahmacun`,
+      scotch pie, steak bake, salisbury steak, lahmacun, slider`,
   },
   {
     groups: ['meat', 'beef', 'gluten', 'egg'],
@@ -54,7 +54,7 @@ export const DISH_FAMILIES: IngredientFamily[] = [
   {
     groups: ['meat', 'lamb', 'dairy'],
     isDish: true,
-    terms: 'shepherd pie, shepherds pie, moussaka',
+    terms: 'shepherd pie, moussaka',
   },
   {
     groups: ['meat', 'gluten'],
@@ -75,7 +75,8 @@ export const DISH_FAMILIES: IngredientFamily[] = [
   {
     groups: ['meat', 'pork', 'gluten'],
     isDish: true,
-    terms: 'gyoza, potsticker, wonton, char siu, blt, banh mi, corn dog, siu mai, shumai',
+    terms: `gyoza, pot sticker, potsticker, wonton, char siu, blt, banh mi, corn dog, siu mai,
+      shumai`,
   },
   {
     groups: ['meat', 'pork', 'gluten', 'egg', 'dairy'],

@@ -22,17 +22,18 @@ export const LOOKALIKE_FAMILIES: IngredientFamily[] = [
   // Eggs
   {
     groups: [],
-    terms: 'egg plant, egg replacer, egg substitute, egg timer',
+    terms: 'egg plant, egg replacer, egg substitute, egg timer, coleslaw mix, slaw mix',
   },
   // Meat
   {
     groups: [],
-    terms: `kidney bean, beef tomato, beefsteak tomato, lamb lettuce, lambs lettuce, blood orange,
-      coconut meat, pigeon pea, horse gram, celery rib, rib of celery, wing bean, duck sauce,
-      poultry seasoning, steak seasoning, steak knife, meat thermometer, stock pot, kebab skewer,
-      chipotle in adobo, adobo sauce, adobo seasoning, paella rice, paella pan, buffalo tomato,
-      turtle bean, drumstick leaf, turkey fig, blood plum, blood peach, steak fry, steak chip,
-      steak cut, mango cheek, garlic mince`,
+    terms: `kidney bean, beef tomato, beefsteak tomato, lamb lettuce, blood orange, coconut meat,
+      pigeon pea, horse gram, celery rib, rib of celery, wing bean, duck sauce, poultry seasoning,
+      steak seasoning, steak knife, meat thermometer, stock pot, kebab skewer, chipotle in adobo,
+      adobo sauce, adobo seasoning, paella rice, paella pan, buffalo tomato, turtle bean,
+      drumstick leaf, turkey fig, blood plum, blood peach, steak fry, steak chip, steak cut,
+      mango cheek, garlic mince, leaf from the rib, tough rib, thick rib, centre rib, center rib,
+      seed and rib`,
   },
   // Fish and shellfish
   {
@@ -49,7 +50,8 @@ export const LOOKALIKE_FAMILIES: IngredientFamily[] = [
       pie dish, pie plate, pie pan, tart tin, tart pan, cookie sheet, cookie cutter, pastry brush,
       pizza stone, pizza cutter, bread knife, pie spice, pie pumpkin, tart apple, tart cherry,
       pasta sauce, spaghetti sauce, pizza sauce, enchilada sauce, fajita seasoning,
-      bread and butter pickle, bread soda, corn couscous, maize couscous, wafer thin, rice wrapper`,
+      bread and butter pickle, bread soda, yorkshire tea, corn couscous, maize couscous, wafer thin,
+      rice wrapper`,
   },
   {
     groups: [],

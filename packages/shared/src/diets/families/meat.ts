@@ -30,7 +30,8 @@ export const MEAT_FAMILIES: IngredientFamily[] = [
       onglet, picanha, tri tip, flank, wagyu, angus, mince, ground round, pastrami, bresaola,
       tallow, suet, bovril, boeuf, ossobuco, osso buco, carpaccio, new york strip, oxcheek, bullock,
       flat iron, hanger, london broil, tomahawk, tournedos, shin, bistec, bistecca, manzo, vitello,
-      basturma, pastirma, sucuk, sujuk, galbi, kalbi, carne asada, short rib`,
+      basturma, pastirma, sucuk, sujuk, galbi, kalbi, carne asada, short rib, top round,
+      bottom round, eye of round, eye round, round roast, rib roast, blade roast, featherblade`,
   },
   {
     groups: ['meat', 'lamb'],
@@ -58,7 +59,7 @@ export const MEAT_FAMILIES: IngredientFamily[] = [
     genericTerms: 'meat, sausage',
     terms: `sausage, sausagemeat, banger, chipolata, saveloy, hot dog, hotdog, frankfurter, wiener,
       black pudding, white pudding, faggot, scrapple, haslet, pig in blanket, cumberland ring,
-      frank, weiner, boudin blanc`,
+      breakfast link, hot link, frank, weiner, boudin blanc`,
   },
   {
     groups: ['meat', 'lamb', 'gluten'],

@@ -5,11 +5,12 @@ export const SAUCE_FAMILIES: IngredientFamily[] = [
     groups: ['gluten', 'soy'],
     terms: `soy sauce, soya sauce, shoyu, teriyaki, hoisin, kecap manis, ketjap manis,
       black bean sauce, yellow bean sauce, doubanjiang, gochujang, doenjang, ssamjang, miso,
-      stir fry sauce, tonkatsu sauce, maggi`,
+      stir fry sauce, tonkatsu sauce, maggi, dark soy, light soy, sweet soy, sodium soy, salt soy,
+      splash of soy, dash of soy`,
   },
   {
     groups: ['soy'],
-    terms: 'white miso, rice miso, tamari, liquid amino',
+    terms: 'white miso, rice miso, tamari, liquid amino, light soy milk',
   },
   {
     groups: ['gluten', 'soy', 'shellfish'],
@@ -22,7 +23,7 @@ export const SAUCE_FAMILIES: IngredientFamily[] = [
   {
     groups: ['gluten'],
     terms: `brown sauce, hp sauce, english mustard, marmite, vegemite, branston, piccalilli,
-      black vinegar, chinkiang`,
+      black vinegar, chinkiang, yeast extract`,
   },
   {
     groups: ['fish'],
@@ -31,7 +32,7 @@ export const SAUCE_FAMILIES: IngredientFamily[] = [
   },
   {
     groups: ['fish', 'gluten'],
-    terms: 'worcestershire, worcester sauce',
+    terms: 'worcestershire, worcester sauce, perrins',
   },
   {
     groups: ['fish', 'shellfish'],
@@ -67,17 +68,22 @@ export const SAUCE_FAMILIES: IngredientFamily[] = [
   {
     groups: ['dairy'],
     isDish: true,
-    terms: 'tzatziki, raita, cacik, buffalo sauce, vodka sauce, peppercorn sauce',
+    terms: 'tzatziki, raita, cacik, buffalo sauce, vodka sauce, peppercorn sauce, creamy dressing',
   },
   {
     groups: ['dairy', 'gluten'],
     isDish: true,
     terms: `bechamel, white sauce, parsley sauce, bread sauce, veloute, cream of mushroom,
-      cream of tomato`,
+      cream of tomato, cream of celery, cream of broccoli, cream of asparagus, cream of potato,
+      cream of onion, cream of chicken, condensed soup, mushroom soup`,
   },
   {
     groups: ['mushroom'],
-    terms: 'cream of mushroom',
+    terms: 'cream of mushroom, mushroom soup',
+  },
+  {
+    groups: ['meat', 'poultry'],
+    terms: 'cream of chicken',
   },
   {
     groups: ['dairy', 'gluten', 'cheese'],
