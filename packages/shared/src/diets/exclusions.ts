@@ -8,7 +8,13 @@ import { PAUSE_TOKEN, STOP_TOKEN, tokenizeText } from './tokenize';
 
 interface AvoidedFood {
   phrases: string[][];
+  firstWords: Set<string | undefined>;
   lookalikes: string[][];
+}
+
+interface AvoidedExclusions {
+  groups: FoodGroup[];
+  foods: AvoidedFood[];
 }
 
 /** `DietaryRestrictions` in the form that texts are checked against. */
@@ -40,30 +46,48 @@ function createAvoidedFood(name: string): AvoidedFood {
   const relatedNames = [food?.names, food?.members].flatMap((list) =>
     list ? splitTermList(list) : [],
   );
+  const phrases = [name, ...catalogNames, ...relatedNames].map(tokenizeText);
   return {
-    phrases: [name, ...catalogNames, ...relatedNames].map(tokenizeText),
+    phrases,
+    firstWords: new Set(phrases.map(([firstWord]) => firstWord)),
     lookalikes: food?.lookalikes ? splitTermList(food.lookalikes).map(tokenizeText) : [],
   };
 }
 
-export function createExclusions({
-  diets,
-  avoidedIngredients = [],
-}: DietaryRestrictions): Exclusions {
-  const groups: FoodGroup[] = [
-    'non_food',
-    ...diets.flatMap((diet) => GROUPS_EXCLUDED_BY_DIET[diet]),
-  ];
+function createAvoidedExclusions(avoidedIngredients: string[]): AvoidedExclusions {
+  const groups: FoodGroup[] = [];
   const foods: AvoidedFood[] = [];
   for (const name of avoidedIngredients.flatMap(parseAvoidedNames)) {
     const alias = GROUP_ALIASES.find(({ names }) => splitTermList(names).includes(name));
     if (alias) groups.push(...alias.groups);
     else foods.push(createAvoidedFood(name));
   }
-  return { groups: new Set(groups), foods };
+  return { groups, foods };
+}
+
+/** Callers check many names in a row against one list, so the latest list stays parsed. */
+let latestAvoided: { key: string; exclusions: AvoidedExclusions } | undefined;
+
+function getAvoidedExclusions(avoidedIngredients: string[]): AvoidedExclusions {
+  if (avoidedIngredients.length === 0) return { groups: [], foods: [] };
+  const key = avoidedIngredients.join('\n');
+  if (latestAvoided?.key !== key) {
+    latestAvoided = { key, exclusions: createAvoidedExclusions(avoidedIngredients) };
+  }
+  return latestAvoided.exclusions;
+}
+
+export function createExclusions({
+  diets,
+  avoidedIngredients = [],
+}: DietaryRestrictions): Exclusions {
+  const { groups, foods } = getAvoidedExclusions(avoidedIngredients);
+  const dietGroups = diets.flatMap((diet) => GROUPS_EXCLUDED_BY_DIET[diet]);
+  return { groups: new Set(['non_food', ...dietGroups, ...groups]), foods };
 }
 
 function findAvoidedPhrase(tokens: string[], food: AvoidedFood): string[] | undefined {
+  if (!tokens.some((token) => food.firstWords.has(token))) return undefined;
   let index = 0;
   while (index < tokens.length) {
     const lookalike = food.lookalikes.find((words) => hasWordsAt(tokens, index, words));

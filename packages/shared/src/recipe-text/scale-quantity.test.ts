@@ -32,6 +32,7 @@ describe('scaleQuantity', () => {
     ['1, sliced', 2, '2, sliced'],
     ['juice of 1 lime', 2, 'juice of 2 limes'],
     ['a tin', 2, '2 tins'],
+    ['2 cm piece', 2, '4 cm piece'],
     ['2 large ripe', 2, '4 large ripe'],
     ['2 red', 2, '4 red'],
     ['4 skinless', 2, '8 skinless'],

@@ -29,6 +29,8 @@ const IMPLICIT_ONE = new RegExp(
 );
 /** Marks a weight or volume as that of one unit, which stays the same when the count changes. */
 const PER_UNIT_SIZE = new RegExp(String.raw`^\s*(?:[x×]\s*\d|\(?\d)|\beach\b|${CONTAINER}`, 'i');
+/** A doubled "2 cm piece" is one longer piece. */
+const LENGTH_SUFFIX = /^[\s-]*(?:cm|mm|inch)/i;
 const COUNTED_NOUN = new RegExp(`${CONTAINER}|${PORTION}`, 'i');
 /** Text after a number that makes it something other than a quantity: "70% cocoa", "2 cm deep". */
 const NON_QUANTITY_SUFFIX = /^\s*(?:%|°|per\b|(?:cm|mm|inch(?:es)?) (?:deep|thick)\b)/i;
@@ -93,6 +95,7 @@ function scaleMeasures(text: string, factor: number): string {
 
 /** Makes the noun that follows a count agree with `count`: "large clove, crushed". */
 function inflectCountedNoun(text: string, count: number): string {
+  if (LENGTH_SUFFIX.test(text)) return text;
   if (COUNTED_NOUN.test(text))
     return text.replace(COUNTED_NOUN, (noun) => inflectNoun(noun, count));
   return text.replace(
