@@ -2,8 +2,9 @@ import { startDevApi } from './start-dev-api';
 
 async function runDevApi(): Promise<void> {
   // The default host is every interface, so that a phone on the local network reaches the API.
-  const { HOST = '0.0.0.0', PORT = '3000' } = process.env;
-  const { url, usesFakeModel } = await startDevApi({ host: HOST, port: Number(PORT) });
+  const host = process.env.HOST || '0.0.0.0';
+  const port = Number(process.env.PORT || 3000);
+  const { url, usesFakeModel } = await startDevApi({ host, port });
   const model = usesFakeModel ? 'sample results from the fake model' : process.env.MODEL_NAME;
   console.log(`The API is listening on ${url}, with ${model}.`);
 }

@@ -1,4 +1,10 @@
-import { analysisOptionsSchema, type RawDetectedItem, type StorageArea } from '@crisper/shared';
+import {
+  analysisOptionsSchema,
+  recipeRequestSchema,
+  selectTemplateRecipes,
+  type RawDetectedItem,
+  type StorageArea,
+} from '@crisper/shared';
 import { BOX_SCALE, type ReplyItem } from '../../apps/api/src/modules/analysis/analysis-reply';
 import { APPLE_AND_MILK_ITEMS, DEMO_FRIDGE_ITEMS } from '../fixtures/demo-fridge';
 import type { CompletionRequest } from './completion-request';
@@ -16,6 +22,8 @@ export function createFixtureReply({ taskName, userText }: CompletionRequest): o
       const { storageArea } = analysisOptionsSchema.parse(data);
       return { items: ITEMS_BY_STORAGE_AREA[storageArea].map(convertToReplyItem) };
     }
+    case 'recipes':
+      return { recipes: selectTemplateRecipes(recipeRequestSchema.parse(data)) };
     default:
       return {};
   }

@@ -45,9 +45,9 @@ export async function startFakeModelServer({ port = 0 } = {}): Promise<FakeModel
     setResponder(responder) {
       respond = responder;
     },
-    async close() {
-      server.close().closeAllConnections();
-      await once(server, 'close');
-    },
+    close: () =>
+      new Promise((resolve) => {
+        server.close(() => resolve()).closeAllConnections();
+      }),
   };
 }

@@ -5,8 +5,9 @@ import type { Logger } from 'pino';
 import { SETTINGS, type Settings } from './config/settings';
 import { AnalysisModule } from './modules/analysis/analysis.module';
 import { HealthModule } from './modules/health/health.module';
+import { RecipesModule } from './modules/recipes/recipes.module';
 
-@Module({ imports: [AnalysisModule, HealthModule] })
+@Module({ imports: [AnalysisModule, HealthModule, RecipesModule] })
 export class AppModule {
   static forRoot(settings: Settings, logger: Logger): DynamicModule {
     return {
