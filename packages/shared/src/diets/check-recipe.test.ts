@@ -101,6 +101,7 @@ describe('findRecipeViolations', () => {
 
   it.each([
     ['Banana pancakes', 'Flip the pancakes.'],
+    ['Rice pudding', 'Stir until the pudding is thick.'],
     ['Cauliflower steaks', 'Turn the steaks.'],
   ])('judges the home-made dish "%s" by its ingredients', (title, step) => {
     const recipe = createRecipe({ title, steps: [step] });

@@ -10,7 +10,12 @@ export const SAUCE_FAMILIES: IngredientFamily[] = [
   },
   {
     groups: ['soy'],
-    terms: 'white miso, rice miso, tamari, liquid amino, light soy milk',
+    genericTerms: 'miso',
+    terms: 'white miso, rice miso',
+  },
+  {
+    groups: ['soy'],
+    terms: 'tamari, liquid amino, light soy milk',
   },
   {
     groups: ['gluten', 'soy', 'shellfish'],

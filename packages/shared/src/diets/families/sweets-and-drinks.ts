@@ -11,9 +11,15 @@ export const SWEET_AND_DRINK_FAMILIES: IngredientFamily[] = [
     groups: ['dairy'],
     isDish: true,
     terms: `caramel, toffee, fudge, butterscotch, ganache, buttercream, frosting, dulce de leche,
-      gelato, kulfi, sherbet, sundae, milkshake, rice pudding, kheer, posset, syllabub, blancmange,
-      barfi, burfi, rasgulla, rasmalai, latte, cappuccino, flat white, macchiato, mocha, frappe,
-      frappuccino, hot chocolate, parfait, cajeta, masala chai, ras malai, cortado, horchata`,
+      gelato, kulfi, sherbet, sundae, milkshake, posset, syllabub, blancmange, barfi, burfi,
+      rasgulla, rasmalai, latte, cappuccino, flat white, macchiato, mocha, frappe, frappuccino,
+      hot chocolate, parfait, cajeta, masala chai, ras malai, cortado, horchata`,
+  },
+  {
+    groups: ['dairy'],
+    genericTerms: 'pudding',
+    isDish: true,
+    terms: 'rice pudding, kheer',
   },
   {
     groups: ['dairy', 'egg'],
