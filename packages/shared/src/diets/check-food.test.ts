@@ -20,6 +20,9 @@ describe('findViolatedDiets', () => {
     'stock',
     'kimchi',
     'eye of round',
+    'steak cut into strips',
+    'smoked fish slices',
+    'lamb lettuce wraps',
   ])('rules out %s for vegetarians', (name) => {
     expect(findViolatedDiets(name, ['vegetarian'])).toEqual(['vegetarian']);
   });

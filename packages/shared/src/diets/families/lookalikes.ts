@@ -10,8 +10,8 @@ export const LOOKALIKE_FAMILIES: IngredientFamily[] = [
       cream of tartar, cream of coconut, cream of rice, cream soda, nice cream, balsamic cream,
       milk thistle, tiger milk, custard apple, romano pepper, romano bean, caramel colour,
       caramel color, cheese grater, ice cream scoop, ice cream maker, pudding rice, pudding basin,
-      risotto rice, tikka paste, tikka powder, chocolate mint, butter leaf, cheddar cauliflower,
-      chocolate habanero, honey mango, honey nut squash, honey dew, honey pomelo`,
+      risotto rice, tikka paste, tikka powder, butter leaf, chocolate habanero, honey nut squash,
+      honey dew, honey pomelo`,
   },
   {
     groups: [],
@@ -31,15 +31,14 @@ export const LOOKALIKE_FAMILIES: IngredientFamily[] = [
       pigeon pea, horse gram, celery rib, rib of celery, wing bean, duck sauce, poultry seasoning,
       steak seasoning, steak knife, meat thermometer, stock pot, kebab skewer, chipotle in adobo,
       adobo sauce, adobo seasoning, paella rice, paella pan, buffalo tomato, turtle bean,
-      drumstick leaf, turkey fig, blood plum, blood peach, steak fry, steak chip, steak cut,
-      mango cheek, garlic mince, leaf from the rib, tough rib, thick rib, centre rib, center rib,
-      seed and rib`,
+      drumstick leaf, brown turkey fig, blood plum, blood peach, steak fry, steak chip, mango cheek,
+      leaf from the rib, tough rib, thick rib, centre rib, center rib, seed and rib`,
   },
   // Fish and shellfish
   {
     groups: [],
     terms: `crab apple, oyster plant, sushi rice, sushi nori, sushi vinegar, sushi ginger,
-      fish slice, fish mint`,
+      a fish slice`,
   },
   // Gluten
   {

@@ -36,7 +36,8 @@ export const MEAT_FAMILIES: IngredientFamily[] = [
   {
     groups: ['meat', 'lamb'],
     genericTerms: 'meat',
-    terms: 'lamb, mutton, hogget, merguez, gosht, agneau, agnello, cordero',
+    terms: `lamb, mutton, hogget, merguez, gosht, agneau, agnello, cordero, lamb lettuce wrap,
+      lamb lettuce cup`,
   },
   {
     groups: ['meat', 'pork'],
