@@ -11,6 +11,7 @@ const MANIFEST_FILE_NAME = 'manifest.csv';
 const BOXES_FILE_NAME = 'bounding-boxes.json';
 const REQUIRED_COLUMNS = ['file', 'labels'];
 const NON_FOOD_PREFIX = 'not-food/';
+const APP_JPEG_QUALITY = 70;
 
 export interface LabelledBox extends BoundingBox {
   name: string;
@@ -109,7 +110,7 @@ function readPhoto(photoPath: string): Promise<Buffer> {
       fit: 'inside',
       withoutEnlargement: true,
     })
-    .jpeg()
+    .jpeg({ quality: APP_JPEG_QUALITY })
     .toBuffer();
 }
 
