@@ -8,6 +8,7 @@ import {
 } from '../contracts/recipes';
 import { deriveDietTags } from '../diets';
 import { parseDurationSeconds, scaleQuantity } from '../recipe-text';
+import { singularizeName } from './food-names';
 import { getCookingProfile } from './foods/cooking-profiles';
 import { renderSteps, renderTitle } from './render-text';
 import type { FilledSlot, FilledTemplate, RecipeTemplate } from './types';
@@ -15,6 +16,8 @@ import type { FilledSlot, FilledTemplate, RecipeTemplate } from './types';
 /** The number of people that the quantities in templates and cooking profiles serve. */
 const TEMPLATE_SERVINGS = 2;
 const BATCH_MEAL_COUNT = 2;
+const MINUTE_INCREMENT = 5;
+const AT_MOST_ONE = /^[¼½¾1]$/;
 
 function getServings(template: RecipeTemplate, request: RecipeRequest): number {
   const householdSize = request.householdSize ?? DEFAULT_HOUSEHOLD_SIZE;
@@ -22,12 +25,9 @@ function getServings(template: RecipeTemplate, request: RecipeRequest): number {
   return isBatch ? Math.min(householdSize * BATCH_MEAL_COUNT, MAX_HOUSEHOLD_SIZE) : householdSize;
 }
 
-function roundUp(value: number, increment: number): number {
-  return Math.ceil(value / increment) * increment;
-}
-
 function formatGrams(grams: number): string {
-  return `${roundUp(grams, grams > 100 ? 25 : 10)} g`;
+  const increment = grams > 100 ? 25 : 10;
+  return `${Math.max(1, Math.round(grams / increment)) * increment} g`;
 }
 
 function listIngredients({ slot: { amount }, foods }: FilledSlot, factor: number): Ingredient[] {
@@ -40,6 +40,18 @@ function listIngredients({ slot: { amount }, foods }: FilledSlot, factor: number
   }));
 }
 
+/** Makes a counted food's name agree with its scaled count: "½ lemon", but "2 lemons". */
+function inflectNames({ slot, foods }: FilledSlot, factor: number): FilledSlot {
+  const isSingular =
+    typeof slot.amount === 'string' && AT_MOST_ONE.test(scaleQuantity(slot.amount, factor));
+  return {
+    slot,
+    foods: isSingular
+      ? foods.map((food) => ({ ...food, name: singularizeName(food.name) }))
+      : foods,
+  };
+}
+
 function createStep(text: string): RecipeStep {
   const timerSeconds = parseDurationSeconds(text);
   return timerSeconds === undefined ? { text } : { text, timerSeconds };
@@ -50,22 +62,25 @@ export function buildRecipe(
   request: RecipeRequest,
 ): RecipeSuggestion {
   const { template } = filledTemplate;
-  const filledSlots = Object.values(filledTemplate.slots);
-  const foods = filledSlots.flatMap((filledSlot) => filledSlot.foods);
   const servings = getServings(template, request);
-  const steps = renderSteps(filledTemplate).map(createStep);
+  const factor = servings / TEMPLATE_SERVINGS;
+  const slots = Object.fromEntries(
+    Object.entries(filledTemplate.slots).map(([key, slot]) => [key, inflectNames(slot, factor)]),
+  );
+  const filledSlots = Object.values(slots);
+  const foods = filledSlots.flatMap((filledSlot) => filledSlot.foods);
+  const steps = renderSteps({ template, slots }).map(createStep);
   const timedSeconds = steps.reduce((total, step) => total + (step.timerSeconds ?? 0), 0);
+  const totalMinutes = template.untimedMinutes + timedSeconds / 60;
 
   const recipe = {
     title: renderTitle(filledTemplate),
-    minutes: roundUp(template.untimedMinutes + timedSeconds / 60, 5),
+    minutes: Math.ceil(totalMinutes / MINUTE_INCREMENT) * MINUTE_INCREMENT,
     servings,
     usedItemNames: request.itemNames.filter((_name, index) =>
       foods.some((food) => food.itemIndex === index),
     ),
-    ingredients: filledSlots.flatMap((filledSlot) =>
-      listIngredients(filledSlot, servings / TEMPLATE_SERVINGS),
-    ),
+    ingredients: filledSlots.flatMap((filledSlot) => listIngredients(filledSlot, factor)),
     steps,
   };
   return { ...recipe, dietTags: deriveDietTags(recipe), source: 'template' };

@@ -1,16 +1,13 @@
-import { normalizeTemplateName } from './food-names';
+import { normalizeTemplateName, shortenName } from './food-names';
 import type { FilledSlot, FilledTemplate, Food, IngredientSlot, RecipeTemplate } from './types';
 
-function acceptsItem({ slot, foods }: FilledSlot, item: Food): boolean {
-  return (
-    foods.length < (slot.maxCount ?? 1) &&
-    slot.accepts.some((name) => normalizeTemplateName(name) === item.normalizedName)
-  );
-}
+const acceptedNamesBySlot = new WeakMap<IngredientSlot, Set<string>>();
 
-/** A required slot whose defaults are all excluded falls back to any other food that it accepts. */
-function listPantryNames({ defaults, accepts, isOptional }: IngredientSlot): readonly string[] {
-  return isOptional || defaults.length === 0 ? defaults : [...defaults, ...accepts];
+function acceptsItem({ slot, foods }: FilledSlot, item: Food): boolean {
+  const acceptedNames =
+    acceptedNamesBySlot.get(slot) ?? new Set(slot.accepts.map(normalizeTemplateName));
+  acceptedNamesBySlot.set(slot, acceptedNames);
+  return foods.length < (slot.maxCount ?? 1) && acceptedNames.has(item.normalizedName);
 }
 
 /**
@@ -26,20 +23,36 @@ export function fillTemplate(
     Object.entries(template.slots).map(([key, slot]) => [key, { slot, foods: [] }]),
   );
   const filledSlots = Object.values(slots);
-  const isUnused = (name: string): boolean =>
-    filledSlots.every(({ foods }) =>
-      foods.every((food) => food.normalizedName !== normalizeTemplateName(name)),
-    );
+  const usedNames = new Set<string>();
+
+  function addFood(foods: Food[], food: Food): void {
+    foods.push(food);
+    usedNames.add(food.normalizedName);
+  }
+
+  function addPantryFoods(foods: Food[], names: readonly string[], targetCount: number): void {
+    for (const name of names) {
+      if (foods.length >= targetCount) return;
+      // "Frozen peas" would repeat the user's own peas.
+      const isUsed = [name, shortenName(name)].some((form) =>
+        usedNames.has(normalizeTemplateName(form)),
+      );
+      if (!isUsed && isAllowed(name))
+        addFood(foods, { name, normalizedName: normalizeTemplateName(name) });
+    }
+  }
 
   for (const item of items) {
-    filledSlots.find((filledSlot) => acceptsItem(filledSlot, item))?.foods.push(item);
+    const filledSlot = filledSlots.find((candidate) => acceptsItem(candidate, item));
+    if (filledSlot) addFood(filledSlot.foods, item);
   }
 
   for (const { slot, foods } of filledSlots) {
-    if (foods.length > 0) continue;
-    const name = listPantryNames(slot).find((option) => isUnused(option) && isAllowed(option));
-    if (name !== undefined) foods.push({ name, normalizedName: normalizeTemplateName(name) });
-    else if (!slot.isOptional) return undefined;
+    addPantryFoods(foods, slot.defaults, slot.minCount ?? 1);
+    if (slot.isOptional) continue;
+    // When all of its defaults are excluded, any other food that the slot accepts will do.
+    if (slot.defaults.length > 0) addPantryFoods(foods, slot.accepts, 1);
+    if (foods.length === 0) return undefined;
   }
 
   return { template, slots };

@@ -2,8 +2,11 @@ import { normalizeFoodName, singularizeWord } from '../catalog';
 
 const PROPER_WORD =
   /\b(brussels|caesar|chinese|dijon|english|french|greek|italian|parma|parmesan|swiss|thai|worcestershire)\b/g;
-const STORAGE_PREFIX = /^(cooked|dried|fresh|frozen|raw|tinned|canned) /;
-const FORM_SUFFIX = / (bulb|clove|fillet|floret|rasher|spear|stalk|stick|on the cob)s?$/;
+/** "Tinned tomatoes" keeps its prefix, because a recipe can have fresh ones too. */
+const STORAGE_PREFIX =
+  /^((ready-)?cooked|dried|fresh|frozen|ground|raw|(canned|tinned)(?! tomato)) /;
+const FORM_SUFFIX =
+  / (breast|bulb|clove|fillet|floret|rasher|slice|spear|stalk|stick|on the cob)s?$/;
 const INVARIANT_ENDING = /(greens|leaves|cuts)$/;
 
 const normalizedNameCache = new Map<string, string>();
@@ -28,14 +31,15 @@ export function formatItemName(itemName: string): string {
     .replace(PROPER_WORD, capitalizeText);
 }
 
-/** Drops the words that a title does without: "frozen cod fillets" is "cod". */
+/** Drops the words that only the ingredient list needs: "frozen cod fillets" is "cod". */
 export function shortenName(name: string): string {
   return name.replace(STORAGE_PREFIX, '').replace(FORM_SUFFIX, '');
 }
 
 /** The form that qualifies a dish: "peas" is "pea", as in "pea soup". */
 export function singularizeName(name: string): string {
-  return INVARIANT_ENDING.test(name) ? name : name.replace(/[a-z]+$/, singularizeWord);
+  if (INVARIANT_ENDING.test(name)) return name;
+  return name.replace(/[a-z]+$/, singularizeWord).replace(/ños$/, 'ño');
 }
 
 export function joinNames(names: string[]): string {

@@ -1,85 +1,106 @@
+import { findCatalogEntry } from '../catalog';
 import type { RecipeRequest } from '../contracts/recipes';
+import { shortenName, singularizeName } from './food-names';
 import { renderTitle } from './render-text';
-import type { FilledTemplate } from './types';
+import type { FilledTemplate, Food } from './types';
 
 const FEATURED_ITEM_INDEX = 0;
 /** Points for using an item, by its index in `itemNames`. */
 const ITEM_POINTS = [10, 8, 7, 6, 5];
 const COOKING_STYLE_POINTS = 4;
-/** Applies to an item that only seasons or tops the dish. */
-const MINOR_USE_FACTOR = 0.3;
-/** Applies to an item that an already selected recipe is built around. */
-const REPEATED_USE_FACTOR = 0.45;
+const FRESH_PURCHASE_POINTS = -1.5;
+/** Applies to an item once for each selected recipe that is built around it. */
+const REPEATED_USE_FACTOR = 0.35;
 
-interface ItemUse {
-  itemIndex: number;
-  isMain: boolean;
-}
+/** The share of an item's points that a recipe earns, by the item's part in it. */
+const PROMINENCE = { title: 1, main: 0.7, garnish: 0.3, unused: 0 };
+
+/** Fresh food that most kitchens have, so a recipe can assume it. */
+const FRESH_STAPLES = ['potatoes', 'carrots', 'onions', 'garlic', 'ginger', 'lemons', 'limes'];
 
 export interface Candidate {
   filledTemplate: FilledTemplate;
-  itemUses: ItemUse[];
+  prominenceByItemIndex: Map<number, number>;
   hasNewTitle: boolean;
-  matchesCookingStyle: boolean;
+  /** The points that do not depend on the recipes already selected. */
+  basePoints: number;
+}
+
+function isFreshPurchase({ name, itemIndex }: Food): boolean {
+  if (itemIndex !== undefined || FRESH_STAPLES.includes(name)) return false;
+  const category = findCatalogEntry(name)?.category;
+  return category === 'produce' || category === 'meat';
+}
+
+function isNamedInTitle({ name }: Food, title: string): boolean {
+  const shortName = shortenName(name).toLowerCase();
+  return [shortName, singularizeName(shortName)].some((form) => title.toLowerCase().includes(form));
 }
 
 export function createCandidate(filledTemplate: FilledTemplate, request: RecipeRequest): Candidate {
-  return {
-    filledTemplate,
-    itemUses: Object.values(filledTemplate.slots).flatMap(({ slot: { isMain = false }, foods }) =>
-      foods.flatMap(({ itemIndex }) => (itemIndex === undefined ? [] : [{ itemIndex, isMain }])),
-    ),
-    hasNewTitle: !request.previousTitles?.includes(renderTitle(filledTemplate)),
-    matchesCookingStyle: filledTemplate.template.styles.includes(request.cookingStyle),
-  };
+  const title = renderTitle(filledTemplate);
+  const prominenceByItemIndex = new Map<number, number>();
+  let basePoints = filledTemplate.template.styles.includes(request.cookingStyle)
+    ? COOKING_STYLE_POINTS
+    : 0;
+
+  for (const { slot, foods } of Object.values(filledTemplate.slots)) {
+    for (const food of foods) {
+      if (slot.isMain && isFreshPurchase(food)) basePoints += FRESH_PURCHASE_POINTS;
+      if (food.itemIndex === undefined) continue;
+      const mainProminence = isNamedInTitle(food, title) ? PROMINENCE.title : PROMINENCE.main;
+      prominenceByItemIndex.set(food.itemIndex, slot.isMain ? mainProminence : PROMINENCE.garnish);
+    }
+  }
+
+  const hasNewTitle = !request.previousTitles?.includes(title);
+  return { filledTemplate, prominenceByItemIndex, hasNewTitle, basePoints };
 }
 
-function findItemUse(candidate: Candidate, itemIndex: number): ItemUse | undefined {
-  return candidate.itemUses.find((itemUse) => itemUse.itemIndex === itemIndex);
+function getProminence(candidate: Candidate, itemIndex: number): number {
+  return candidate.prominenceByItemIndex.get(itemIndex) ?? PROMINENCE.unused;
 }
 
 function calculateScore(candidate: Candidate, selectedCandidates: Candidate[]): number {
-  let score = candidate.matchesCookingStyle ? COOKING_STYLE_POINTS : 0;
-  for (const { itemIndex, isMain } of candidate.itemUses) {
-    const isRepeated = selectedCandidates.some((other) => findItemUse(other, itemIndex)?.isMain);
-    score +=
-      (ITEM_POINTS[itemIndex] ?? 0) *
-      (isMain ? 1 : MINOR_USE_FACTOR) *
-      (isRepeated ? REPEATED_USE_FACTOR : 1);
-  }
-  return score;
+  return ITEM_POINTS.reduce((score, points, itemIndex) => {
+    const useCount = selectedCandidates.filter(
+      (other) => getProminence(other, itemIndex) >= PROMINENCE.main,
+    ).length;
+    return score + points * REPEATED_USE_FACTOR ** useCount * getProminence(candidate, itemIndex);
+  }, candidate.basePoints);
 }
 
 /** The ranking criteria, most significant first; higher is better. */
 function createSortKey(candidate: Candidate, selectedCandidates: Candidate[]): number[] {
   const { kind } = candidate.filledTemplate.template;
-  const featuredUse =
-    selectedCandidates.length === 0 ? findItemUse(candidate, FEATURED_ITEM_INDEX) : undefined;
+  const featuredProminence =
+    selectedCandidates.length === 0
+      ? getProminence(candidate, FEATURED_ITEM_INDEX)
+      : PROMINENCE.unused;
   return [
-    Number(featuredUse !== undefined),
-    Number(selectedCandidates.every((other) => other.filledTemplate.template.kind !== kind)),
-    Number(candidate.hasNewTitle),
-    Number(featuredUse?.isMain === true),
-    Number(candidate.itemUses.some(({ isMain }) => isMain)),
+    featuredProminence > PROMINENCE.unused,
+    selectedCandidates.every((other) => other.filledTemplate.template.kind !== kind),
+    candidate.hasNewTitle,
+    featuredProminence >= PROMINENCE.main,
+    Math.max(...candidate.prominenceByItemIndex.values()) >= PROMINENCE.main,
     calculateScore(candidate, selectedCandidates),
-  ];
+  ].map(Number);
 }
 
-function compareSortKeys(left: number[], right: number[]): number {
-  const differences = left.map((value, index) => (right[index] ?? 0) - value);
-  return differences.find((difference) => difference !== 0) ?? 0;
+function isHigherSortKey(sortKey: number[], otherSortKey: number[]): boolean {
+  const differences = sortKey.map((value, index) => value - (otherSortKey[index] ?? 0));
+  return (differences.find((difference) => difference !== 0) ?? 0) > 0;
 }
 
-/** Sorts `candidates` for the next position, best first. A tie keeps the templates' order. */
-export function rankCandidates(
+/** The best of `candidates` to follow `selectedCandidates`. The earlier one wins a tie. */
+export function findBestCandidate(
   candidates: Candidate[],
   selectedCandidates: Candidate[],
-): Candidate[] {
-  return candidates
-    .map((candidate, index) => ({
-      candidate,
-      sortKey: [...createSortKey(candidate, selectedCandidates), -index],
-    }))
-    .sort((left, right) => compareSortKeys(left.sortKey, right.sortKey))
-    .map(({ candidate }) => candidate);
+): Candidate | undefined {
+  let best: { candidate: Candidate; sortKey: number[] } | undefined;
+  for (const candidate of candidates) {
+    const sortKey = createSortKey(candidate, selectedCandidates);
+    if (!best || isHigherSortKey(sortKey, best.sortKey)) best = { candidate, sortKey };
+  }
+  return best?.candidate;
 }

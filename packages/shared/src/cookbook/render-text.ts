@@ -21,7 +21,11 @@ function resolveReferences(references: string, { slots }: FilledTemplate): Named
     return filledSlot.foods
       .map((food) => {
         const profile = getCookingProfile(food);
-        return { ...profile, name: food.name, prep: filledSlot.slot.prep ?? profile.prep };
+        return {
+          ...profile,
+          name: shortenName(food.name),
+          prep: filledSlot.slot.prep ?? profile.prep,
+        };
       })
       .filter((profile) => texture === undefined || profile.texture === texture);
   });
@@ -68,14 +72,22 @@ export function renderSteps(filledTemplate: FilledTemplate): string[] {
     .filter(Boolean);
 }
 
+/** Skips a name that only narrows an earlier one, to avoid "pepper and red pepper". */
+function selectTitleNames(profiles: NamedProfile[]): string[] {
+  return profiles
+    .map(({ name }) => name)
+    .filter(
+      (name, index, names) => !names.slice(0, index).some((other) => name.endsWith(` ${other}`)),
+    )
+    .slice(0, MAX_TITLE_NAME_COUNT);
+}
+
 export function renderTitle(filledTemplate: FilledTemplate): string {
   const pattern = filledTemplate.template.title;
   const title = pattern.replace(
     PLACEHOLDER,
     (placeholder: string, _field, references: string, offset: number) => {
-      const names = resolveReferences(references, filledTemplate)
-        .slice(0, MAX_TITLE_NAME_COUNT)
-        .map(({ name }) => shortenName(name));
+      const names = selectTitleNames(resolveReferences(references, filledTemplate));
       const endsPhrase = PHRASE_END.test(pattern.slice(offset + placeholder.length));
       return joinNames(endsPhrase ? names : names.map(singularizeName));
     },

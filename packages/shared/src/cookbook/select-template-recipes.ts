@@ -4,7 +4,7 @@ import { findRecipeViolations, fitsRestrictions } from '../diets';
 import { buildRecipe } from './build-recipe';
 import { fillTemplate } from './fill-template';
 import { formatItemName } from './food-names';
-import { createCandidate, rankCandidates, type Candidate } from './rank-candidates';
+import { createCandidate, findBestCandidate, type Candidate } from './rank-candidates';
 import { RECIPE_TEMPLATES } from './templates';
 import type { Food } from './types';
 
@@ -39,14 +39,17 @@ function listCandidates(request: RecipeRequest): Candidate[] {
   });
 }
 
-/** Three built-in recipes for `request`. Pure and deterministic; see docs/cookbook.md. */
+/**
+ * Returns three built-in recipes for `request`; see docs/cookbook.md. Pure and deterministic.
+ * Returns fewer only when `avoidedIngredients` has a word that every recipe contains, such as "the".
+ */
 export function selectTemplateRecipes(request: RecipeRequest): RecipeSuggestion[] {
   let candidates = listCandidates(request);
   const selectedCandidates: Candidate[] = [];
   const recipes: RecipeSuggestion[] = [];
 
   while (recipes.length < RECIPE_COUNT) {
-    const [bestCandidate] = rankCandidates(candidates, selectedCandidates);
+    const bestCandidate = findBestCandidate(candidates, selectedCandidates);
     if (!bestCandidate) break;
     candidates = candidates.filter((candidate) => candidate !== bestCandidate);
 

@@ -4,7 +4,7 @@ import type { CookingStyle } from '../contracts/recipes';
  * Decides when a vegetable goes into the pan: `firm` needs a long simmer (carrots), `soft` is
  * fried (peppers), `crisp` needs a short simmer (broccoli) and `delicate` goes in last (spinach).
  */
-export type Texture = 'firm' | 'soft' | 'crisp' | 'delicate';
+type Texture = 'firm' | 'soft' | 'crisp' | 'delicate';
 
 /** How one food is handled, in whichever template it appears. */
 export interface CookingProfile {
@@ -13,7 +13,7 @@ export interface CookingProfile {
   /** An instruction without a full stop, in which `*` stands for the food's name. */
   prep?: string;
   texture?: Texture;
-  /** Frying time of a protein after `prep`. */
+  /** Cooking time after `prep`, for a food whose time varies within a slot. */
   minutes?: number;
   /** Completes "until …". It holds the USDA safe temperature where one applies. */
   doneness?: string;
@@ -29,6 +29,8 @@ export interface IngredientSlot {
   amount: string | number;
   /** The number of items that the slot takes; 1 when absent. */
   maxCount?: number;
+  /** Pantry foods top the slot up to this number of foods; 1 when absent. */
+  minCount?: number;
   /** Replaces `CookingProfile.prep`. */
   prep?: string;
   isOptional?: boolean;
@@ -36,7 +38,7 @@ export interface IngredientSlot {
   isMain?: boolean;
 }
 
-export type DishKind =
+type DishKind =
   | 'bake'
   | 'bread'
   | 'breakfast'
@@ -49,7 +51,7 @@ export type DishKind =
   | 'pasta'
   | 'rice'
   | 'salad'
-  | 'snack'
+  | 'side'
   | 'soup'
   | 'stew'
   | 'stir_fry';

@@ -1,12 +1,21 @@
 import { defineProfiles } from './define-profiles';
 
 export const MILKS = [
-  ...['milk', 'oat milk', 'soya milk', 'almond milk', 'rice milk', 'lactose-free milk'],
+  'milk',
+  'oat milk',
+  'soya milk',
+  'almond milk',
+  'rice milk',
+  'lactose-free milk',
 ];
 export const CULTURED_MILKS = ['buttermilk', 'kefir'];
 export const YOGHURTS = ['yoghurt', 'greek yoghurt'];
 export const CREAMS = [
-  ...['cream', 'single cream', 'double cream', 'whipping cream', 'half and half'],
+  'cream',
+  'single cream',
+  'double cream',
+  'whipping cream',
+  'half and half',
   'crème fraîche',
 ];
 export const SPREADING_CHEESES = ['cream cheese', 'ricotta', 'cottage cheese', 'quark'];

@@ -14,7 +14,11 @@ export const COOKING_FRUIT = [
   ...BERRIES,
   ...STONE_FRUIT,
   ...CURRANTS,
-  ...['cherries', 'rhubarb', 'gooseberries', 'cranberries', 'figs'],
+  'cherries',
+  'rhubarb',
+  'gooseberries',
+  'cranberries',
+  'figs',
 ];
 
 /** Fruit that is good raw and does not curdle milk or turn it bitter. */
@@ -22,28 +26,51 @@ export const BREAKFAST_FRUIT = [
   ...ORCHARD_FRUIT,
   ...BERRIES,
   ...STONE_FRUIT,
-  ...['bananas', 'mangoes', 'cherries', 'figs', 'dates', 'persimmons', 'coconut'],
+  'bananas',
+  'mangoes',
+  'cherries',
+  'figs',
+  'dates',
+  'persimmons',
+  'coconut',
 ];
 
 export const JUICY_FRUIT = [
   ...MELONS,
   ...EASY_PEELERS,
-  ...['oranges', 'pineapple', 'kiwis', 'papaya', 'grapes', 'dragon fruit', 'lychees'],
+  'oranges',
+  'pineapple',
+  'kiwis',
+  'papaya',
+  'grapes',
+  'dragon fruit',
+  'lychees',
   'passion fruit',
 ];
 
 export const DESSERT_FRUIT = [
   ...BREAKFAST_FRUIT,
   ...JUICY_FRUIT,
-  ...['grapefruit', 'pomegranate', 'guavas', 'kumquats', 'redcurrants'],
+  'grapefruit',
+  'pomegranate',
+  'guavas',
+  'kumquats',
+  'redcurrants',
 ];
 
 /** Fruit that suits leaves, cheese and a sharp dressing. */
 export const SALAD_FRUIT = [
   ...ORCHARD_FRUIT,
   ...MELONS,
-  ...['peaches', 'nectarines', 'figs', 'grapes', 'oranges', 'grapefruit', 'pomegranate'],
-  ...['persimmons', 'strawberries'],
+  'peaches',
+  'nectarines',
+  'figs',
+  'grapes',
+  'oranges',
+  'grapefruit',
+  'pomegranate',
+  'persimmons',
+  'strawberries',
 ];
 
 export const FRUIT_PROFILES = defineProfiles({}, [

@@ -17,14 +17,23 @@ export const FISH = [...WHITE_FISH, 'salmon', 'trout', 'sea bass', 'mackerel', '
 export const SHELLFISH = ['prawns', 'scallops', 'squid', 'crab', 'lobster'];
 export const CURED_PORK = ['bacon', 'ham', 'chorizo'];
 export const SLICED_MEATS = [
-  ...['ham', 'prosciutto', 'salami', 'pepperoni', 'deli meat', 'chicken slices', 'turkey slices'],
+  'ham',
+  'prosciutto',
+  'salami',
+  'pepperoni',
+  'deli meat',
+  'chicken slices',
+  'turkey slices',
 ];
 
 /** Proteins that are cut small and fried in minutes. */
 export const QUICK_PROTEINS = [
   ...POULTRY,
   ...RED_MEAT_STRIPS,
-  ...['cooked chicken', 'prawns', 'tofu', 'tempeh'],
+  'cooked chicken',
+  'prawns',
+  'tofu',
+  'tempeh',
 ];
 
 const BITE_SIZED = 'Cut the * into bite-sized pieces';
@@ -77,6 +86,7 @@ export const PROTEIN_PROFILES = [
   ]),
   ...defineProfiles({}, [
     [[...BEANS, ...TINNED_BEANS], 240, 'Drain and rinse the *'],
+    [['anchovies'], 20, 'Chop the *'],
     [['falafel'], 160, 'Halve the *'],
     [['tinned tuna'], 120, 'Drain and flake the *'],
     [['boiled eggs'], 120, 'Peel and slice the *'],

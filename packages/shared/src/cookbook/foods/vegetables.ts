@@ -7,7 +7,7 @@ export const SQUASHES = ['butternut squash', 'pumpkin', 'sweet potatoes'];
 export const ROOTS = ['carrots', 'parsnips', 'swede', 'turnips', 'celeriac', 'kohlrabi'];
 export const CABBAGES = ['cabbage', 'spring greens', 'kale', 'brussels sprouts'];
 export const PODS = ['green beans', 'mangetout', 'sugar snap peas'];
-export const PEAS_AND_CORN = ['peas', 'sweetcorn'];
+const PEAS_AND_CORN = ['peas', 'sweetcorn'];
 export const WILTING_LEAVES = ['spinach', 'chard'];
 export const LETTUCES = ['lettuce', 'iceberg lettuce', 'romaine lettuce'];
 export const SALAD_LEAVES = [...LETTUCES, 'salad leaves', 'rocket', 'watercress'];
@@ -19,15 +19,29 @@ export const MEDITERRANEAN_VEGETABLES = [...PEPPERS, ...TOMATOES, 'courgettes', 
 
 export const GREEN_VEGETABLES = [
   ...WILTING_LEAVES,
-  ...['peas', 'broad beans', 'asparagus', 'broccoli', 'courgettes', 'leeks', 'kale'],
+  'peas',
+  'broad beans',
+  'asparagus',
+  'broccoli',
+  'courgettes',
+  'leeks',
+  'kale',
 ];
 
 export const ROASTING_VEGETABLES = [
   ...ROOTS,
   ...SQUASHES,
   ...MEDITERRANEAN_VEGETABLES,
-  ...['potatoes', 'beetroot', 'cauliflower', 'broccoli', 'brussels sprouts', 'fennel', 'leeks'],
-  ...['mushrooms', 'asparagus', 'green beans'],
+  'potatoes',
+  'beetroot',
+  'cauliflower',
+  'broccoli',
+  'brussels sprouts',
+  'fennel',
+  'leeks',
+  'mushrooms',
+  'asparagus',
+  'green beans',
 ];
 
 export const STEWING_VEGETABLES = [
@@ -35,7 +49,13 @@ export const STEWING_VEGETABLES = [
   ...SQUASHES,
   ...MEDITERRANEAN_VEGETABLES,
   ...WILTING_LEAVES,
-  ...['potatoes', 'cauliflower', 'green beans', 'mushrooms', 'kale', 'cabbage', 'spring greens'],
+  'potatoes',
+  'cauliflower',
+  'green beans',
+  'mushrooms',
+  'kale',
+  'cabbage',
+  'spring greens',
 ];
 
 export const WOK_VEGETABLES = [
@@ -44,8 +64,18 @@ export const WOK_VEGETABLES = [
   ...PODS,
   ...PEAS_AND_CORN,
   ...WILTING_LEAVES,
-  ...['broccoli', 'carrots', 'mushrooms', 'pak choi', 'bean sprouts', 'spring onions', 'edamame'],
-  ...['asparagus', 'courgettes', 'celery', 'red cabbage', 'cauliflower'],
+  'broccoli',
+  'carrots',
+  'mushrooms',
+  'pak choi',
+  'bean sprouts',
+  'spring onions',
+  'edamame',
+  'asparagus',
+  'courgettes',
+  'celery',
+  'red cabbage',
+  'cauliflower',
 ];
 
 export const RAW_VEGETABLES = [...PEPPERS, ...TOMATOES, 'cucumber', 'radishes', 'celery'];
@@ -70,6 +100,7 @@ export const VEGETABLE_PROFILES = [
     [['cabbage', 'red cabbage', 'brussels sprouts'], 250, 'Shred the *'],
     [['kale', 'spring greens'], 150, 'Destalk and shred the *'],
     [['green beans', 'asparagus'], 200, 'Trim and halve the *'],
+    [['frozen green beans'], 200],
     [['broad beans', 'edamame'], 180, 'Pod the * if needed'],
   ]),
   ...defineProfiles({ texture: 'delicate' }, [
@@ -78,7 +109,8 @@ export const VEGETABLE_PROFILES = [
     [['spinach', 'bean sprouts'], 150, 'Rinse the *'],
     [['chard', 'pak choi'], 200, 'Shred the *'],
     [['mangetout', 'sugar snap peas'], 150, 'Halve the *'],
-    [['peas', 'frozen peas', 'frozen spinach'], 180],
+    [['peas', 'frozen peas'], 180],
+    [['frozen spinach'], 180, 'Thaw and squeeze the *'],
     [['sweetcorn'], 180, 'Cut the * off any cobs'],
     [['tinned sweetcorn'], 180, 'Drain the *'],
     [['spring onions'], 60, 'Slice the *'],
@@ -91,6 +123,10 @@ export const VEGETABLE_PROFILES = [
     [['cucumber'], 250, 'Slice the *'],
     [['radishes'], 120, 'Slice the *'],
     [['avocados'], 200, 'Stone, peel and slice the *'],
-    [[...SOFT_HERBS, ...WOODY_HERBS], 40],
+    [SOFT_HERBS, 40],
+    [WOODY_HERBS, 40, 'Finely chop the *'],
+    [['olives'], 60, 'Stone and halve the *'],
+    [['kimchi', 'sauerkraut'], 100, 'Drain the *'],
+    [['capers'], 20, 'Rinse the *'],
   ]),
 ];

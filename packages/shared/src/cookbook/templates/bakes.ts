@@ -1,34 +1,13 @@
-import {
-  CREAMS,
-  MELTING_CHEESES,
-  MILKS,
-  SALAD_CHEESES,
-  SAUCE_CHEESES,
-  YOGHURTS,
-} from '../foods/dairy';
-import { CHICKEN_JOINTS, FISH } from '../foods/proteins';
-import {
-  PEPPERS,
-  ROASTING_VEGETABLES,
-  ROOTS,
-  SQUASHES,
-  TOMATOES,
-  WILTING_LEAVES,
-  WOODY_HERBS,
-} from '../foods/vegetables';
+import { CREAMS, MELTING_CHEESES, MILKS, SALAD_CHEESES, SAUCE_CHEESES } from '../foods/dairy';
+import { PEPPERS, SQUASHES, TOMATOES, WILTING_LEAVES } from '../foods/vegetables';
 import type { RecipeTemplate } from '../types';
 import {
   buildAround,
   COOKING_HERBS,
-  CUMIN,
   GARLIC,
   garnishIfPresent,
-  GINGER,
-  HERBS,
   includeIfPresent,
-  LEMON,
   MUSTARD,
-  ONION,
   PAPRIKA,
   PASTA,
   PASTA_CHEESE,
@@ -38,159 +17,10 @@ import {
   requireOliveOil,
   requireOneOf,
   SEASONING,
-  SIDE_RICE,
-  SOY_SAUCE,
 } from './slots';
-import { CUT_INTO_CHUNKS, HEAT_OVEN } from './steps';
+import { HEAT_OVEN } from './steps';
 
 export const BAKE_TEMPLATES: RecipeTemplate[] = [
-  {
-    title: '{vegetables} tray bake with chickpeas',
-    kind: 'bake',
-    styles: ['batch'],
-    untimedMinutes: 10,
-    slots: {
-      vegetables: buildAround(ROASTING_VEGETABLES, {
-        maxCount: 3,
-        amount: 1.8,
-        defaults: ['sweet potatoes', 'carrots'],
-      }),
-      chickpeas: buildAround(['chickpeas'], { defaults: ['tinned chickpeas'] }),
-      cheese: includeIfPresent(['feta', 'halloumi', "goat's cheese"]),
-      onion: { ...ONION, prep: 'Cut the * into wedges' },
-      cumin: CUMIN,
-      paprika: PAPRIKA,
-      sauce: buildAround([...YOGHURTS, 'tahini', 'hummus'], {
-        defaults: ['yoghurt', 'tahini'],
-        amount: '4 tbsp',
-        isOptional: true,
-      }),
-      lemon: LEMON,
-      herbs: HERBS,
-      oil: requireOliveOil('3 tbsp'),
-      seasoning: SEASONING,
-    },
-    steps: [
-      `${HEAT_OVEN} {prep: vegetables}.`,
-      '{prep: chickpeas, onion}. Toss the {chickpeas, onion, vegetables.firm, vegetables.soft} with the {oil, cumin, paprika} on a large tray, and season.',
-      'Roast for 20 minutes, until starting to colour.',
-      '{prep: cheese}. Stir in the {vegetables.crisp, vegetables.delicate, cheese}. Roast for 15 minutes more, until tender and browned at the edges.',
-      'Loosen the {sauce} with a little water and spoon over. Squeeze on the {lemon}. Scatter with the chopped {herbs}. Serve hot.',
-    ],
-  },
-  {
-    title: 'Roast {meat} with {vegetables}',
-    kind: 'bake',
-    styles: ['batch'],
-    untimedMinutes: 12,
-    slots: {
-      meat: buildAround([...CHICKEN_JOINTS, 'chicken', 'sausages'], { amount: 1.2 }),
-      vegetables: buildAround(ROASTING_VEGETABLES, {
-        maxCount: 3,
-        amount: 1.6,
-        defaults: ['potatoes', 'carrots'],
-      }),
-      onion: { ...ONION, prep: 'Cut the * into wedges' },
-      herbs: COOKING_HERBS,
-      paprika: PAPRIKA,
-      lemon: LEMON,
-      oil: requireOliveOil('2 tbsp'),
-      seasoning: SEASONING,
-    },
-    steps: [
-      `${HEAT_OVEN} {prep: vegetables}.`,
-      '{prep: onion}. Toss the {meat, onion, vegetables.firm, vegetables.soft} with the {oil, herbs, paprika} in a roasting tin, and season.',
-      'Spread out in one layer and roast for 25 minutes.',
-      'Turn everything in the juices. Tuck in the {vegetables.crisp, vegetables.delicate}. Roast for 15 minutes more, until browned.',
-      'Check that the thickest piece is 74°C/165°F inside, and roast on if not. Squeeze over the {lemon}. Serve with the juices from the tin.',
-    ],
-  },
-  {
-    title: 'Baked {fish} with {vegetables}',
-    kind: 'bake',
-    styles: ['quick'],
-    untimedMinutes: 8,
-    slots: {
-      fish: buildAround(FISH),
-      vegetables: buildAround(
-        [
-          ...PEPPERS,
-          ...TOMATOES,
-          'courgettes',
-          'fennel',
-          'leeks',
-          'potatoes',
-          'sweet potatoes',
-          'asparagus',
-          'green beans',
-          'broccoli',
-        ],
-        { maxCount: 3, amount: 1.5, defaults: ['potatoes', 'cherry tomatoes'] },
-      ),
-      olives: garnishIfPresent('30 g', ['olives', 'capers']),
-      lemon: LEMON,
-      herbs: HERBS,
-      oil: requireOliveOil('2 tbsp'),
-      seasoning: SEASONING,
-    },
-    steps: [
-      'Heat the oven to 220°C/425°F. {prep: vegetables}.',
-      'Toss the {vegetables.firm, vegetables.soft} with a little of the {oil} in a roasting tin. Roast the {vegetables.firm, vegetables.soft} for 20 minutes.',
-      'Pat the {fish} dry. Put the {fish, vegetables.crisp, vegetables.delicate, olives} in the tin, coat with the {oil} and season.',
-      'Bake for {minutes: fish} minutes, until the flesh flakes and is {doneness: fish}.',
-      'Squeeze over the {lemon}. Scatter with the chopped {herbs}. Serve with the juices from the tin.',
-    ],
-  },
-  {
-    title: 'Roast chicken with {vegetables}',
-    kind: 'bake',
-    styles: ['batch'],
-    untimedMinutes: 15,
-    slots: {
-      chicken: buildAround(['whole chicken'], { amount: '800 g' }),
-      vegetables: buildAround([...ROOTS, ...SQUASHES, 'potatoes', 'fennel', 'leeks'], {
-        maxCount: 3,
-        amount: 1.6,
-        defaults: ['potatoes', 'carrots'],
-        prep: CUT_INTO_CHUNKS,
-      }),
-      herbs: COOKING_HERBS,
-      lemon: LEMON,
-      oil: requireOliveOil('2 tbsp'),
-      seasoning: SEASONING,
-    },
-    steps: [
-      `${HEAT_OVEN} {prep: vegetables}. Spread out in a roasting tin.`,
-      'Cut out the backbone of the {chicken} with scissors and press the bird flat. Lay it on top, skin side up.',
-      'Rub everything with the {oil, herbs} and season well. Tuck in the {lemon}.',
-      'Roast for 50 minutes, until the thickest parts of the breast and thigh are 74°C/165°F. A large bird takes longer.',
-      'Rest for 10 minutes, then carve and serve with the {vegetables} and the juices.',
-    ],
-  },
-  {
-    title: 'Sticky glazed {meat}',
-    kind: 'bake',
-    styles: ['adventurous'],
-    untimedMinutes: 10,
-    slots: {
-      meat: buildAround(['ribs'], { amount: '700 g' }),
-      liquid: buildAround(['cola', 'apple juice', 'orange juice'], {
-        defaults: ['apple juice', 'water'],
-        amount: '200 ml',
-      }),
-      soySauce: SOY_SAUCE,
-      syrup: requireOneOf('2 tbsp', 'honey', 'maple syrup'),
-      garlic: GARLIC,
-      ginger: GINGER,
-      rice: SIDE_RICE,
-    },
-    steps: [
-      'Heat the oven to 160°C/325°F. {prep: garlic, ginger}. Mix the {liquid, soySauce, syrup, garlic, ginger} in a roasting tin.',
-      'Turn the {meat} in the liquid, cover tightly with foil and bake for 2 hours, until very tender and well past 63°C/145°F.',
-      'Pour the liquid into a pan and boil for 8 minutes, until syrupy. Meanwhile, cook the {rice}.',
-      'Brush the glaze over the {meat} and grill for 5 minutes, until sticky. Rest briefly before serving.',
-    ],
-  },
   {
     title: '{meat, vegetables, cheese} pasta bake',
     kind: 'bake',
@@ -206,11 +36,16 @@ export const BAKE_TEMPLATES: RecipeTemplate[] = [
         [...WILTING_LEAVES, 'cauliflower', 'broccoli', 'leeks', 'peas', 'sweetcorn', 'kale'],
         {
           maxCount: 2,
-          defaults: ['cauliflower', 'frozen peas'],
+          defaults: ['frozen peas', 'cauliflower'],
         },
       ),
       meat: includeIfPresent(['ham', 'cooked chicken', 'tinned tuna']),
-      pasta: { ...PASTA, accepts: ['pasta', 'cooked pasta', 'spaghetti'], isMain: true },
+      pasta: {
+        ...PASTA,
+        accepts: ['pasta', 'cooked pasta', 'spaghetti'],
+        amount: '180 g',
+        isMain: true,
+      },
       butter: requireButter('30 g'),
       flour: requireFlour('30 g'),
       mustard: MUSTARD,
@@ -218,7 +53,7 @@ export const BAKE_TEMPLATES: RecipeTemplate[] = [
     },
     steps: [
       `${HEAT_OVEN} {prep: vegetables, meat, cheese}.`,
-      'Boil the {pasta} until barely tender, unless already cooked. Boil the {vegetables} for 3 minutes. Drain well.',
+      'Boil the {pasta} until barely tender, or use twice the weight if already cooked. Boil the {vegetables} for 3 minutes. Drain well.',
       'Melt the {butter} and stir in the {flour}. Whisk in the {milk} little by little and simmer for 4 minutes, until thick.',
       'Stir in most of the {cheese} and season. Fold in the {pasta, vegetables, meat, mustard} and tip into a baking dish.',
       'Top with the rest of the {cheese}. Bake for 20 minutes, until bubbling and 74°C/165°F in the middle.',
@@ -261,7 +96,7 @@ export const BAKE_TEMPLATES: RecipeTemplate[] = [
       seasoning: SEASONING,
     },
     steps: [
-      'Heat the oven to 180°C/350°F. {prep: vegetables, garlic, cheese}.',
+      'Heat the oven to 180°C/350°F. {prep: vegetables, garlic, herbs, cheese}.',
       'Warm the {cream, milk, garlic, herbs} in a wide pan and season well. Add the {vegetables} and simmer gently for 5 minutes.',
       'Spread in a shallow baking dish and press flat. Scatter with the {cheese}.',
       'Bake for 40 minutes, until golden and a knife slides in easily. Let it settle before serving.',
@@ -291,7 +126,7 @@ export const BAKE_TEMPLATES: RecipeTemplate[] = [
       seasoning: SEASONING,
     },
     steps: [
-      `${HEAT_OVEN} {prep: vegetables, cheese}.`,
+      `${HEAT_OVEN} {prep: vegetables, herbs, cheese}.`,
       'Unroll the {pastry} onto a lined tray and score a border 2 cm from the edge. Spread the {spread} inside it.',
       'Toss the {vegetables} with the {oil, herbs}, season and arrange inside the border. Dot with the {cheese}.',
       'Bake for 25 minutes, until risen, deep golden and crisp underneath.',
@@ -322,28 +157,6 @@ export const BAKE_TEMPLATES: RecipeTemplate[] = [
       'Bake for 1 hour, until crisp outside and soft all the way through.',
       'Simmer the {beans, paprika} for 5 minutes, until thick and 74°C/165°F. {prep: cheese}.',
       'Split the {potatoes}, fluff with a fork and pile on the {beans, cheese, topping}. Snip over the {herbs}.',
-    ],
-  },
-  {
-    title: 'Crisp {potatoes} with {herbs}',
-    kind: 'snack',
-    styles: ['batch'],
-    untimedMinutes: 10,
-    slots: {
-      herbs: buildAround(WOODY_HERBS, { maxCount: 2, amount: 0.5 }),
-      potatoes: buildAround(['potatoes', 'parsnips'], {
-        amount: 1.5,
-        defaults: ['potatoes', 'parsnips'],
-      }),
-      garlic: preferOneOf('4 cloves', 'garlic'),
-      oil: requireOliveOil('3 tbsp'),
-      seasoning: SEASONING,
-    },
-    steps: [
-      'Heat the oven to 220°C/425°F, with the {oil} in a roasting tin. Peel the {potatoes} and cut into chunks.',
-      'Boil the {potatoes} for 7 minutes. Drain, then shake in the pan to roughen the edges.',
-      'Turn carefully in the hot oil, season and roast for 25 minutes.',
-      'Bruise the {herbs, garlic} and toss in. Roast for 12 minutes more, until deep golden.',
     ],
   },
 ];

@@ -48,7 +48,7 @@ export const BREAD_TEMPLATES: RecipeTemplate[] = [
         ],
         {
           maxCount: 2,
-          defaults: ['red pepper', 'tinned sweetcorn'],
+          defaults: ['red peppers', 'tinned sweetcorn'],
         },
       ),
       beans: {
@@ -73,8 +73,8 @@ export const BREAD_TEMPLATES: RecipeTemplate[] = [
       seasoning: SEASONING,
     },
     steps: [
-      '{prep: vegetables, toppings}.',
-      '{prep: beans}. Heat the {oil} in a large frying pan. Fry the {vegetables.soft} for 6 minutes, until charred in places, then push to one side.',
+      '{prep: vegetables, toppings, beans}.',
+      'Heat the {oil} in a large frying pan. Fry the {vegetables.soft} for 6 minutes, until charred in places, then push to one side.',
       STEAM_FIRM_VEGETABLES,
       '{prep: protein}. Add the {protein} and fry for {minutes: protein} minutes, until {doneness: protein}.',
       'Stir in the {beans, vegetables.delicate, cumin, paprika} and cook for 3 minutes. Season well. Squeeze in the {lime}.',
@@ -106,18 +106,17 @@ export const BREAD_TEMPLATES: RecipeTemplate[] = [
         {
           maxCount: 2,
           amount: '60 g',
-          defaults: ['tomato'],
-          prep: 'Slice or shred the * and pat dry',
+          defaults: ['tomatoes'],
         },
       ),
       spread: { ...MUSTARD, accepts: ['mustard', 'chutney', 'pesto'], amount: '2 tsp' },
       butter: requireButter('20 g'),
     },
     steps: [
-      '{prep: cheese, fillings}.',
+      '{prep: cheese, fillings}. Set a frying pan on a medium-low heat.',
       'Spread the outside of the {bread} with the {butter}. Spread the inside with the {spread}.',
       'Fill with the {cheese, fillings}, close and press together.',
-      'Fry on a medium-low heat for 7 minutes, turning once and pressing down, until golden outside and molten inside.',
+      'Fry for 7 minutes, turning once and pressing down, until golden outside and molten inside.',
     ],
   },
   {
@@ -128,7 +127,7 @@ export const BREAD_TEMPLATES: RecipeTemplate[] = [
     slots: {
       spread: buildAround(
         [...SPREADING_CHEESES, 'avocados', 'hummus', 'guacamole', "goat's cheese"],
-        { amount: '150 g', defaults: ['hummus', 'avocado'] },
+        { amount: '150 g', defaults: ['cream cheese', 'avocados', 'hummus'] },
       ),
       toppings: buildAround(
         [
@@ -157,9 +156,9 @@ export const BREAD_TEMPLATES: RecipeTemplate[] = [
       seasoning: SEASONING,
     },
     steps: [
-      '{prep: toppings, spread}.',
-      'Mash the {spread} with a fork and season. Add a squeeze of {lemon}.',
-      'Slice or split the {bread} and grill for 3 minutes, turning once, until golden.',
+      '{prep: toppings, spread}. Slice or split the {bread}.',
+      'Work the {spread} with a fork until soft, and season. Squeeze in the {lemon}.',
+      'Grill the {bread} for 3 minutes, turning once, until golden.',
       'Spread thickly, pile on the {toppings} and drizzle with the {oil}. Scatter with the chopped {herbs}.',
     ],
   },
@@ -198,7 +197,7 @@ export const BREAD_TEMPLATES: RecipeTemplate[] = [
     },
     steps: [
       '{prep: vegetables, filling}.',
-      'Season the {vegetables}. Toss with a squeeze of {lemon}.',
+      'Season the {vegetables}. Squeeze over the {lemon}.',
       'Warm the {wraps} in a dry pan for 30 seconds, until pliable, and cover with the {spread}.',
       'Lay the {filling, vegetables} down the middle. Fold in the sides, roll up tightly and cut in half.',
     ],
@@ -222,7 +221,7 @@ export const BREAD_TEMPLATES: RecipeTemplate[] = [
         {
           maxCount: 2,
           amount: 0.5,
-          defaults: ['mushrooms', 'red pepper'],
+          defaults: ['mushrooms', 'red peppers'],
         },
       ),
       sauce: buildAround(['tomato purée', 'pasta sauce', 'pesto'], {
@@ -247,10 +246,11 @@ export const BREAD_TEMPLATES: RecipeTemplate[] = [
     untimedMinutes: 8,
     slots: {
       burgers: buildAround(['burgers']),
-      toppings: buildAround([...LETTUCES, 'tomatoes', 'rocket', 'avocados'], {
+      toppings: buildAround([...LETTUCES, 'tomatoes'], {
         maxCount: 2,
         amount: 0.5,
-        defaults: ['tomato', 'lettuce'],
+        prep: 'Slice the *',
+        defaults: ['tomatoes', 'lettuce'],
       }),
       cheese: garnishIfPresent(0.5, ['cheese slices', ...GRATING_CHEESES, 'blue cheese']),
       rolls: buildAround(['bread rolls'], {

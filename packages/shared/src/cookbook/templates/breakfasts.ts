@@ -26,7 +26,7 @@ export const BREAKFAST_TEMPLATES: RecipeTemplate[] = [
       fruit: buildAround([...BREAKFAST_FRUIT, 'apple sauce'], {
         maxCount: 2,
         amount: 0.7,
-        defaults: ['banana', 'frozen berries'],
+        defaults: ['bananas', 'frozen berries'],
       }),
       milk: buildAround(MILKS, { defaults: [...MILKS, 'water'], amount: '500 ml' }),
       oats: requireOneOf('100 g', ...OATS),
@@ -75,10 +75,10 @@ export const BREAKFAST_TEMPLATES: RecipeTemplate[] = [
       syrup: SYRUP,
     },
     steps: [
-      '{prep: fruit}. Pour the {liquid} into a blender.',
-      'Add the {fruit, yoghurt, leaves}.',
+      'Put the glasses in the freezer to chill. {prep: fruit}.',
+      'Pour the {liquid} into a blender, then add the {fruit, yoghurt, leaves}.',
       'Blend for 1 minute, until completely smooth, thinning with cold water if needed.',
-      'Taste, and sweeten with the {syrup} if you like. Pour into glasses and drink at once.',
+      'Taste, and sweeten with the {syrup} if you like. Pour into the cold glasses and drink at once.',
     ],
   },
   {
@@ -87,16 +87,16 @@ export const BREAKFAST_TEMPLATES: RecipeTemplate[] = [
     styles: ['quick'],
     untimedMinutes: 14,
     slots: {
-      milk: buildAround([...MILKS, ...CULTURED_MILKS], { defaults: MILKS, amount: '200 ml' }),
+      milk: buildAround([...MILKS, ...CULTURED_MILKS], { defaults: MILKS, amount: '170 ml' }),
       fruit: buildAround(BREAKFAST_FRUIT, {
         maxCount: 2,
         amount: 0.8,
-        defaults: ['banana', 'blueberries'],
+        defaults: ['bananas', 'blueberries'],
       }),
       flour: requireFlour('150 g'),
       bakingPowder: requireOneOf('2 tsp', 'baking powder', 'gluten-free baking powder'),
       sugar: requireSugar('1 tbsp'),
-      eggs: preferOneOf('1', 'egg'),
+      eggs: preferOneOf('2', 'eggs'),
       butter: requireButter('20 g'),
       syrup: SYRUP,
     },
@@ -118,7 +118,7 @@ export const BREAKFAST_TEMPLATES: RecipeTemplate[] = [
       fruit: buildAround(BREAKFAST_FRUIT, {
         maxCount: 2,
         amount: 0.8,
-        defaults: ['banana', 'blueberries'],
+        defaults: ['bananas', 'blueberries'],
       }),
       eggs: buildAround(['eggs', 'egg yolks'], { defaults: ['eggs'], amount: '2' }),
       milk: requireOneOf('100 ml', ...MILKS),
@@ -134,7 +134,7 @@ export const BREAKFAST_TEMPLATES: RecipeTemplate[] = [
     ],
   },
   {
-    title: '{fruit} pots with {yoghurt}',
+    title: '{yoghurt} pots with {fruit}',
     kind: 'breakfast',
     styles: ['quick'],
     untimedMinutes: 6,
@@ -145,17 +145,17 @@ export const BREAKFAST_TEMPLATES: RecipeTemplate[] = [
       }),
       fruit: buildAround([...BREAKFAST_FRUIT, ...JUICY_FRUIT, 'pomegranate', 'fruit salad'], {
         maxCount: 3,
-        defaults: ['banana', 'blueberries'],
+        defaults: ['bananas', 'blueberries'],
       }),
       oats: requireOneOf('40 g', ...OATS),
       nuts: preferOneOf('30 g', 'almonds', 'walnuts', 'pumpkin seeds'),
       syrup: requireOneOf('2 tbsp', 'honey', 'maple syrup'),
     },
     steps: [
+      'Get out one glass for each person. {prep: fruit}.',
       'Stir the {oats, nuts} in a dry pan for 3 minutes, until golden.',
       'Add half the {syrup}, stir until sticky and tip onto a plate to cool and crisp.',
-      '{prep: fruit}. Layer the {yoghurt, fruit} in glasses.',
-      'Top with the crunchy {oats} and the rest of the {syrup}. Eat straight away.',
+      'Layer the {yoghurt, fruit} in the glasses. Top with the crunchy {oats} and the rest of the {syrup}. Eat straight away.',
     ],
   },
 ];

@@ -41,9 +41,10 @@ export const CURRY_TEMPLATES: RecipeTemplate[] = [
     slots: {
       protein: includeIfPresent([...QUICK_PROTEINS, 'paneer']),
       vegetables: buildAround(CURRY_VEGETABLES, {
+        minCount: 2,
         maxCount: 3,
         amount: 1.3,
-        defaults: ['potatoes', 'cauliflower'],
+        defaults: ['potatoes', 'frozen peas'],
       }),
       onion: ONION,
       garlic: GARLIC,
@@ -61,12 +62,12 @@ export const CURRY_TEMPLATES: RecipeTemplate[] = [
     },
     steps: [
       '{prep: vegetables, onion, garlic, ginger}.',
-      'Put the {rice} on to cook as the packet says. Heat the {oil} in a deep pan.',
+      'Heat the {oil} in a deep pan with a lid. Rinse the {rice} and put it on to cook as the packet says.',
       FRY_PROTEIN,
       'Fry the {onion, vegetables.soft} for 7 minutes, until golden. Add the {garlic, ginger, spice} and stir until fragrant.',
-      'Add the {tomatoes, coconutMilk, vegetables.firm} and a splash of water. Cover and simmer for 15 minutes.',
+      'Add the {tomatoes, coconutMilk, vegetables.firm} with a splash of water. Cover and simmer for 15 minutes.',
       'Add the {vegetables.crisp}, cover and simmer for 6 minutes, until tender.',
-      'Stir in the {protein, vegetables.delicate} and simmer for 3 minutes. Season well. Scatter with the chopped {herbs}. Serve with the {rice}.',
+      'Stir in the {protein, vegetables.delicate} and simmer for 3 minutes. Taste and season well. Scatter with the chopped {herbs}. Serve with the {rice}.',
     ],
   },
   {
@@ -107,7 +108,7 @@ export const CURRY_TEMPLATES: RecipeTemplate[] = [
       'Rinse the {lentils}. Simmer with the {water, turmeric, vegetables.firm} for 18 minutes, stirring now and then, until soft.',
       'Add the {vegetables.crisp, vegetables.delicate}, cover and cook for 6 minutes, until tender.',
       'Heat the {fat} in a small pan. Fry the {onion} for 7 minutes, until golden. Add the {spice, garlic, ginger, chilli} and sizzle until fragrant.',
-      'Stir the sizzling spices into the dal and season well. Add a squeeze of {lemon}. Serve with the {topping}.',
+      'Stir the sizzling spices into the dal and season well. Squeeze in the {lemon}. Serve with the {topping}.',
     ],
   },
   {
@@ -130,7 +131,12 @@ export const CURRY_TEMPLATES: RecipeTemplate[] = [
           'mushrooms',
           'bean sprouts',
         ],
-        { maxCount: 3, amount: 1.2, defaults: ['sweet potatoes', 'green beans'] },
+        {
+          minCount: 2,
+          maxCount: 3,
+          amount: 1.2,
+          defaults: ['sweet potatoes', 'frozen green beans'],
+        },
       ),
       paste: buildAround(['curry paste'], {
         defaults: ['Thai curry paste', 'vegan Thai curry paste'],
@@ -145,13 +151,13 @@ export const CURRY_TEMPLATES: RecipeTemplate[] = [
       oil: requireNeutralOil('1 tbsp'),
     },
     steps: [
-      '{prep: vegetables}. Put the {rice} on to cook as the packet says. Heat the {oil} in a deep pan.',
+      '{prep: vegetables}.',
+      'Put the {rice} on to cook as the packet says. Heat the {oil} in a deep pan.',
       FRY_PROTEIN,
-      'Fry the {vegetables.soft} for 5 minutes. Add the {paste} and stir until fragrant. Bruise the {lemongrass} and drop in.',
-      'Pour in the {coconutMilk} and bring to a simmer. Add the {vegetables.firm}, cover and cook for 12 minutes.',
+      'Fry the {vegetables.soft} for 5 minutes. Add the {paste} and stir until fragrant. Bruise the {lemongrass} and drop in, to discard later.',
+      'Add the {coconutMilk, vegetables.firm}, cover and simmer for 10 minutes.',
       'Add the {vegetables.crisp} and simmer for 5 minutes, until just tender.',
-      'Stir in the {protein, vegetables.delicate} and simmer for 3 minutes. Lift out the {lemongrass}.',
-      'Season with the {sauce}. Squeeze in the {lime}. Tear in the {herbs}. Serve over the {rice}.',
+      'Stir in the {protein, vegetables.delicate, sauce, herbs} and simmer for 3 minutes. Squeeze in the {lime}. Serve over the {rice}.',
     ],
   },
 ];

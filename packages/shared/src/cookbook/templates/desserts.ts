@@ -78,16 +78,16 @@ export const DESSERT_TEMPLATES: RecipeTemplate[] = [
     ],
   },
   {
-    title: '{fruit} fruit salad',
+    title: 'Fruit salad with {fruit}',
     kind: 'dessert',
     styles: ['quick'],
     untimedMinutes: 8,
     slots: {
-      fruit: buildAround(DESSERT_FRUIT, { maxCount: 4, amount: 1.2, defaults: ['oranges'] }),
-      partner: buildAround([], {
-        amount: 0.5,
-        defaults: ['apple', 'banana', 'grapes', 'kiwi'],
-        isOptional: true,
+      fruit: buildAround(DESSERT_FRUIT, {
+        minCount: 3,
+        maxCount: 3,
+        amount: 1.5,
+        defaults: ['bananas', 'grapes', 'apples'],
       }),
       lime: LIME,
       syrup: SYRUP,
@@ -95,7 +95,7 @@ export const DESSERT_TEMPLATES: RecipeTemplate[] = [
     },
     steps: [
       '{prep: fruit}.',
-      '{prep: partner}. Put all the fruit in a bowl, with any juice from the board.',
+      'Put the {fruit} in a bowl, with any juice from the board.',
       'Zest and squeeze in the {lime}. Add the {syrup}. Toss gently and chill for 10 minutes, to draw out the juices.',
       'Tear over the {mint}. Spoon into bowls with the juices.',
     ],
@@ -130,7 +130,7 @@ export const DESSERT_TEMPLATES: RecipeTemplate[] = [
     untimedMinutes: 5,
     slots: {
       milk: buildAround([...MILKS, 'coconut milk'], { defaults: MILKS, amount: '600 ml' }),
-      fruit: buildAround(BREAKFAST_FRUIT, { amount: 0.7, defaults: ['raspberries', 'banana'] }),
+      fruit: buildAround(BREAKFAST_FRUIT, { amount: 0.7, defaults: ['raspberries', 'bananas'] }),
       rice: requireOneOf('80 g', 'pudding rice'),
       sugar: requireSugar('2 tbsp'),
       cinnamon: CINNAMON,
@@ -155,7 +155,7 @@ export const DESSERT_TEMPLATES: RecipeTemplate[] = [
         [...BERRIES, 'peaches', 'nectarines', 'mangoes', 'kiwis', 'passion fruit', 'redcurrants'],
         {
           maxCount: 2,
-          defaults: ['raspberries', 'mango'],
+          defaults: ['raspberries', 'mangoes'],
         },
       ),
       cream: buildAround(['double cream', 'whipping cream', 'greek yoghurt'], {
@@ -168,7 +168,8 @@ export const DESSERT_TEMPLATES: RecipeTemplate[] = [
       'Heat the oven to 120°C/250°F. Whisk the {whites} in a very clean bowl to stiff peaks.',
       'Whisk in the {sugar} a spoonful at a time, until thick and glossy. Spoon into nests on a lined tray.',
       'Bake for 75 minutes, until dry, crisp and at least 71°C/160°F inside. Leave to cool in the oven.',
-      '{prep: fruit}. Whisk the {cream} until it just holds its shape. Pile the {cream, fruit} on the meringues.',
+      '{prep: fruit}. Whisk the {cream} until thick.',
+      'Top the meringues with the {cream, fruit}.',
     ],
   },
 ];

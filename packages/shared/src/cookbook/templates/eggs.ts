@@ -53,9 +53,9 @@ export const EGG_TEMPLATES: RecipeTemplate[] = [
       'Heat the {oil} in an ovenproof frying pan. Fry the {onion, meat, vegetables.soft} for 6 minutes, until golden.',
       'Add the {vegetables.firm} with a good splash of water, cover and cook for 10 minutes, until tender.',
       STEAM_CRISP_VEGETABLES,
-      'Stir in the {vegetables.delicate} and cook for 2 minutes, until any liquid has gone. Heat the grill.',
-      'Beat and season the {eggs}. Stir in the chopped {herbs}. Pour into the pan and cook on a low heat for 5 minutes, until the edges set.',
-      '{prep: cheese}. Top with the {cheese}. Grill for 3 minutes, until puffed, set and 71°C/160°F in the middle.',
+      'Stir in the {vegetables.delicate} and cook for 2 minutes, until any liquid has gone.',
+      '{prep: cheese}. Beat and season the {eggs}. Snip in the {herbs}. Pour in and cook on a low heat for 5 minutes, until the edges set.',
+      'Top with the {cheese}. Finish under a hot grill for 3 minutes, until puffed, set and 71°C/160°F in the middle.',
     ],
   },
   {
@@ -69,7 +69,7 @@ export const EGG_TEMPLATES: RecipeTemplate[] = [
         [...PEPPERS, ...WILTING_LEAVES, 'courgettes', 'aubergines', 'leeks'],
         {
           maxCount: 2,
-          defaults: ['red pepper', 'frozen spinach'],
+          defaults: ['frozen spinach', 'red peppers'],
         },
       ),
       tomatoes: buildAround(['tinned tomatoes', 'pasta sauce'], {

@@ -9,7 +9,9 @@ import { LEFTOVER_TEMPLATES } from './leftovers';
 import { PAN_TEMPLATES } from './pan-dishes';
 import { PASTA_TEMPLATES } from './pasta';
 import { RICE_TEMPLATES } from './rice';
+import { ROAST_TEMPLATES } from './roasts';
 import { SALAD_TEMPLATES } from './salads';
+import { SIDE_TEMPLATES } from './sides';
 import { SOUP_TEMPLATES } from './soups';
 import { STEW_TEMPLATES } from './stews';
 import { STIR_FRY_TEMPLATES } from './stir-fries';
@@ -23,10 +25,12 @@ export const RECIPE_TEMPLATES: RecipeTemplate[] = [
   ...SOUP_TEMPLATES,
   ...STEW_TEMPLATES,
   ...RICE_TEMPLATES,
+  ...ROAST_TEMPLATES,
   ...BAKE_TEMPLATES,
   ...PAN_TEMPLATES,
   ...SALAD_TEMPLATES,
   ...BREAD_TEMPLATES,
+  ...SIDE_TEMPLATES,
   ...BREAKFAST_TEMPLATES,
   ...DESSERT_TEMPLATES,
   ...LEFTOVER_TEMPLATES,

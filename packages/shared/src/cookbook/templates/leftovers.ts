@@ -28,7 +28,7 @@ const PICKLE_SLOTS = {
       maxCount: 2,
       amount: 0.7,
       defaults: ['cucumber', 'carrots'],
-      prep: 'Slice the * as thinly as you can',
+      prep: 'Trim the * and slice as thinly as you can',
     },
   ),
   vinegar: requireVinegar('3 tbsp'),
@@ -77,7 +77,7 @@ export const LEFTOVER_TEMPLATES: RecipeTemplate[] = [
       'Reheat the {dish} in a covered pan with a splash of water for 8 minutes, stirring, until steaming and 74°C/165°F throughout.',
       '{prep: vegetables, garlic}. Heat the {oil} in a frying pan.',
       STEAM_CRISP_VEGETABLES,
-      'Add the {garlic, vegetables.delicate} and toss over a high heat for 2 minutes. Season well. Add a squeeze of {lemon}.',
+      'Stir in the {garlic} until fragrant. Add the {vegetables.delicate} and toss for 2 minutes. Season well. Squeeze in the {lemon}.',
       'Serve the {vegetables} with the {dish}. Scatter with the chopped {herbs}.',
     ],
   },
@@ -125,7 +125,7 @@ export const LEFTOVER_TEMPLATES: RecipeTemplate[] = [
   },
   {
     title: '{pate} toasts with pickled {vegetables}',
-    kind: 'snack',
+    kind: 'side',
     styles: ['quick'],
     untimedMinutes: 6,
     slots: {
@@ -143,7 +143,7 @@ export const LEFTOVER_TEMPLATES: RecipeTemplate[] = [
     ],
   },
   {
-    title: '{roots} mash with {vegetables} and gravy',
+    title: '{roots} mash and gravy with {vegetables}',
     kind: 'leftovers',
     styles: ['batch'],
     untimedMinutes: 8,

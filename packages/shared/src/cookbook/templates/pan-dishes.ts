@@ -13,7 +13,6 @@ import type { RecipeTemplate } from '../types';
 import {
   buildAround,
   COOKING_HERBS,
-  CORIANDER,
   FRESH_CHILLI,
   GARLIC,
   garnishIfPresent,
@@ -30,8 +29,6 @@ import {
   requireOliveOil,
   requireOneOf,
   requireStock,
-  requireVinegar,
-  requireWater,
   SEASONING,
   SIDE_RICE,
   SOY_SAUCE,
@@ -52,7 +49,7 @@ export const PAN_TEMPLATES: RecipeTemplate[] = [
       vegetables: buildAround([...SIDE_GREENS, ...TOMATOES, 'mushrooms', 'leeks', 'courgettes'], {
         maxCount: 2,
         amount: 1.3,
-        defaults: ['green beans', 'frozen peas'],
+        defaults: ['frozen peas', 'green beans'],
       }),
       garlic: GARLIC,
       herbs: garnishIfPresent('2 sprigs', WOODY_HERBS),
@@ -63,10 +60,10 @@ export const PAN_TEMPLATES: RecipeTemplate[] = [
     steps: [
       '{prep: vegetables, garlic, meat}.',
       'Season the {meat}. Fry in the {oil} for {minutes: meat} minutes, turning once, until {doneness: meat}.',
-      'Spoon over the hot fat. Lay the {herbs} on top. Rest the {meat} on a warm plate for at least 3 minutes.',
+      'Add the {herbs} and baste with the hot fat. Rest the {meat} on a warm plate for at least 3 minutes.',
       'In the same pan, fry the {vegetables.soft} for 5 minutes, until golden.',
       STEAM_CRISP_VEGETABLES,
-      'Add the {garlic, vegetables.delicate} and toss for 2 minutes. Stir in the {mustard}. Add the resting juices and serve with the {meat}.',
+      'Stir in the {garlic} until fragrant. Add the {vegetables.delicate} and toss for 2 minutes. Stir in the {mustard}. Add the resting juices and serve with the {meat}.',
     ],
   },
   {
@@ -98,7 +95,7 @@ export const PAN_TEMPLATES: RecipeTemplate[] = [
     ],
   },
   {
-    title: '{protein, vegetables} hash',
+    title: '{protein, roots, vegetables} hash',
     kind: 'pan',
     styles: ['quick'],
     untimedMinutes: 8,
@@ -118,11 +115,13 @@ export const PAN_TEMPLATES: RecipeTemplate[] = [
         'cooked chicken',
         'halloumi',
       ]),
-      vegetables: buildAround([...CABBAGES, ...PEPPERS, ...WILTING_LEAVES, 'leeks', 'mushrooms'], {
-        maxCount: 2,
-        amount: 0.8,
-        defaults: ['cabbage', 'red pepper'],
-      }),
+      vegetables: includeIfPresent(
+        [...CABBAGES, ...PEPPERS, ...WILTING_LEAVES, 'leeks', 'mushrooms'],
+        {
+          maxCount: 2,
+          amount: 0.8,
+        },
+      ),
       onion: ONION,
       paprika: PAPRIKA,
       eggs: preferOneOf('2', 'eggs'),
@@ -139,51 +138,10 @@ export const PAN_TEMPLATES: RecipeTemplate[] = [
     ],
   },
   {
-    title: 'Spiced {vegetables} fritters',
-    kind: 'pan',
-    styles: ['adventurous', 'quick'],
-    untimedMinutes: 12,
-    slots: {
-      vegetables: buildAround(
-        [
-          'courgettes',
-          'carrots',
-          'parsnips',
-          'sweet potatoes',
-          'beetroot',
-          'potatoes',
-          'kohlrabi',
-          'celeriac',
-          'cauliflower',
-        ],
-        {
-          maxCount: 2,
-          defaults: ['carrots', 'potatoes'],
-          prep: 'Coarsely grate the * and squeeze dry in a clean tea towel',
-        },
-      ),
-      flour: requireOneOf('100 g', 'gram flour'),
-      water: requireWater('80 ml'),
-      onion: { ...ONION, prep: 'Thinly slice the *' },
-      chilli: FRESH_CHILLI,
-      spice: requireOneOf('2 tsp', 'garam masala', 'ground cumin'),
-      herbs: CORIANDER,
-      dip: preferOneOf('4 tbsp', 'yoghurt', 'mango chutney'),
-      oil: requireNeutralOil('4 tbsp'),
-      seasoning: SEASONING,
-    },
-    steps: [
-      '{prep: vegetables, onion, chilli}.',
-      'Whisk the {flour, spice, water} to a thick batter and season well. Fold in the {vegetables, onion, chilli}. Add the chopped {herbs}.',
-      'Heat the {oil} in a frying pan. Drop in spoonfuls, flatten and fry for 8 minutes, turning once, until deep golden and cooked through.',
-      'Drain on kitchen paper and fry the rest the same way. Serve hot with the {dip}.',
-    ],
-  },
-  {
     title: '{meatballs} in tomato sauce',
     kind: 'pan',
     styles: ['batch'],
-    untimedMinutes: 8,
+    untimedMinutes: 4,
     slots: {
       meatballs: buildAround(['meatballs'], { amount: '300 g' }),
       vegetables: includeIfPresent([...PEPPERS, ...WILTING_LEAVES, 'courgettes', 'mushrooms'], {
@@ -199,7 +157,7 @@ export const PAN_TEMPLATES: RecipeTemplate[] = [
       seasoning: SEASONING,
     },
     steps: [
-      '{prep: vegetables, onion, garlic}. Heat the {oil} in a wide pan.',
+      '{prep: vegetables, onion, garlic, herbs}. Heat the {oil} in a wide pan.',
       'Fry the {meatballs, onion, vegetables.soft} for 8 minutes, turning, until browned. Stir in the {garlic, herbs}.',
       'Add the {tomatoes}, season and simmer for 15 minutes, until the {meatballs} reach 74°C/165°F inside.',
       BOIL_PASTA,
@@ -226,11 +184,11 @@ export const PAN_TEMPLATES: RecipeTemplate[] = [
       seasoning: SEASONING,
     },
     steps: [
-      '{prep: potatoes, onions}. Boil the {potatoes} for 15 minutes, until soft.',
+      '{prep: potatoes, onions}. Boil the {potatoes} for 15 minutes, until soft, then drain and cover.',
       'Fry the {meat} in the {oil} for {minutes: meat} minutes, turning, until {doneness: meat}. Keep warm.',
       'Fry the {onions} in the same pan for 12 minutes, until brown and sweet.',
       'Add the {stock, mustard} and boil for 4 minutes, scraping the pan, until glossy.',
-      'Drain the {potatoes}, mash with the {butter} and season. Serve with the {meat}, and spoon the {onions} on top.',
+      'Mash the {potatoes} with the {butter} and season. Serve with the {meat}, and spoon the {onions} on top.',
     ],
   },
   {
@@ -253,25 +211,6 @@ export const PAN_TEMPLATES: RecipeTemplate[] = [
       '{prep: vegetables, garlic}. Heat the {oil} in a large pan. Soften the {vegetables} for 5 minutes. Stir in the {garlic}.',
       'Add the {liquid} and bring to the boil. Tip in the {shellfish}, cover and steam for 7 minutes, until wide open and 63°C/145°F.',
       'Throw away any that stay shut. Stir in the {cream}. Scatter with the chopped {herbs}. Serve with the {bread} for the juices.',
-    ],
-  },
-  {
-    title: '{artichokes} with a mustard dip',
-    kind: 'snack',
-    styles: ['adventurous'],
-    untimedMinutes: 10,
-    slots: {
-      artichokes: buildAround(['artichokes'], { amount: '2' }),
-      mustard: requireOneOf('2 tsp', 'Dijon mustard'),
-      vinegar: requireVinegar('1 tbsp'),
-      oil: requireOliveOil('4 tbsp'),
-      seasoning: SEASONING,
-    },
-    steps: [
-      'Snap the stalks off the {artichokes} and trim any sharp tips.',
-      'Simmer in a covered pan of water for 35 minutes, until a leaf pulls out easily. Drain upside down.',
-      'Whisk the {mustard, vinegar, oil} until thick, and season.',
-      'Pull off the leaves and dip their fleshy ends. Scrape away the hairy choke, then eat the heart.',
     ],
   },
 ];

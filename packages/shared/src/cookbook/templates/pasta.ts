@@ -1,13 +1,6 @@
 import { CREAMS } from '../foods/dairy';
 import { MINCES, SHELLFISH } from '../foods/proteins';
-import {
-  CHILLIES,
-  GREEN_VEGETABLES,
-  PEPPERS,
-  PODS,
-  TOMATOES,
-  WILTING_LEAVES,
-} from '../foods/vegetables';
+import { GREEN_VEGETABLES, PEPPERS, PODS, TOMATOES, WILTING_LEAVES } from '../foods/vegetables';
 import type { RecipeTemplate } from '../types';
 import {
   buildAround,
@@ -28,14 +21,12 @@ import {
 } from './slots';
 import { BOIL_PASTA, FRY_PROTEIN, STEAM_CRISP_VEGETABLES } from './steps';
 
-const FINISH_WITH_CHEESE = '{prep: cheese}. Serve topped with the {cheese}.';
-
 export const PASTA_TEMPLATES: RecipeTemplate[] = [
   {
-    title: '{extras, vegetables} pasta in tomato sauce',
+    title: 'Tomato pasta with {vegetables, extras}',
     kind: 'pasta',
     styles: ['quick', 'batch'],
-    untimedMinutes: 8,
+    untimedMinutes: 3,
     slots: {
       pasta: { ...PASTA, isMain: true },
       vegetables: includeIfPresent(
@@ -44,7 +35,6 @@ export const PASTA_TEMPLATES: RecipeTemplate[] = [
       ),
       extras: buildAround(['olives', 'anchovies', 'tinned tuna', 'capers'], {
         defaults: ['olives'],
-        amount: '50 g',
       }),
       tomatoes: buildAround([...TOMATOES, 'tinned tomatoes', 'pasta sauce'], {
         defaults: ['tinned tomatoes'],
@@ -57,7 +47,7 @@ export const PASTA_TEMPLATES: RecipeTemplate[] = [
       seasoning: SEASONING,
     },
     steps: [
-      '{prep: vegetables, tomatoes, garlic}. Drain and chop the {extras}.',
+      '{prep: vegetables, tomatoes, garlic, extras}.',
       'Heat the {oil} in a wide pan. Fry the {vegetables.soft} for 7 minutes, until golden. Stir in the {garlic, chilli} until fragrant.',
       'Add the {tomatoes, extras} and simmer for 12 minutes, until thick. Stir in the {vegetables.delicate} to wilt.',
       BOIL_PASTA,
@@ -68,7 +58,7 @@ export const PASTA_TEMPLATES: RecipeTemplate[] = [
     title: 'Creamy {protein, vegetables} pasta',
     kind: 'pasta',
     styles: ['quick'],
-    untimedMinutes: 12,
+    untimedMinutes: 4,
     slots: {
       pasta: PASTA,
       protein: includeIfPresent([
@@ -95,20 +85,20 @@ export const PASTA_TEMPLATES: RecipeTemplate[] = [
       seasoning: SEASONING,
     },
     steps: [
-      '{prep: vegetables, garlic}. Heat the {oil} in a wide pan.',
+      '{prep: vegetables, garlic, cheese}. Heat the {oil} in a wide pan.',
       FRY_PROTEIN,
       'Fry the {vegetables.soft} for 6 minutes, until golden.',
       STEAM_CRISP_VEGETABLES,
       BOIL_PASTA,
       'Add the {garlic} to the wide pan and stir until fragrant. Add the {cream, protein, vegetables.delicate} and warm gently for 3 minutes.',
-      `Toss in the {pasta}, loosen with the cooking water and season. Add a squeeze of {lemon}. ${FINISH_WITH_CHEESE}`,
+      'Toss in the {pasta}, loosen with the cooking water and season. Squeeze in the {lemon}. Top with the {cheese}.',
     ],
   },
   {
     title: '{leaves} pesto pasta',
     kind: 'pasta',
     styles: ['quick'],
-    untimedMinutes: 18,
+    untimedMinutes: 7,
     slots: {
       pasta: PASTA,
       leaves: buildAround(
@@ -129,7 +119,7 @@ export const PASTA_TEMPLATES: RecipeTemplate[] = [
     },
     steps: [
       '{prep: leaves, tomatoes, cheese}. Warm the {nuts} in a dry pan for 3 minutes, until golden.',
-      'Blend the {leaves, nuts, garlic, cheese, oil} to a rough paste, and season. Add a squeeze of {lemon}.',
+      'Blend the {leaves, nuts, garlic, cheese, oil} to a rough paste, and season. Squeeze in the {lemon}.',
       BOIL_PASTA,
       'Off the heat, toss the {pasta} with the paste and enough cooking water to make it glossy. Fold in the {tomatoes}.',
     ],
@@ -138,7 +128,7 @@ export const PASTA_TEMPLATES: RecipeTemplate[] = [
     title: '{pesto} pasta with {vegetables}',
     kind: 'pasta',
     styles: ['quick'],
-    untimedMinutes: 15,
+    untimedMinutes: 6,
     slots: {
       pasta: PASTA,
       pesto: buildAround(['pesto'], { amount: '4 tbsp' }),
@@ -153,17 +143,17 @@ export const PASTA_TEMPLATES: RecipeTemplate[] = [
       seasoning: SEASONING,
     },
     steps: [
-      '{prep: vegetables}. Bring a large pan of water to the boil.',
+      '{prep: vegetables, cheese}. Bring a large pan of water to the boil.',
       'Boil the {vegetables} for 3 minutes, until just tender, then scoop into a bowl.',
       BOIL_PASTA,
-      `Toss the {pasta, vegetables, pesto} with a splash of the cooking water, and season. ${FINISH_WITH_CHEESE}`,
+      'Toss the {pasta, vegetables, pesto} with a splash of the cooking water, and season. Top with the {cheese}.',
     ],
   },
   {
     title: 'Pasta with {meat} ragù',
     kind: 'pasta',
     styles: ['batch'],
-    untimedMinutes: 10,
+    untimedMinutes: 5,
     slots: {
       meat: buildAround([...MINCES, 'sausages']),
       vegetables: includeIfPresent(['carrots', 'celery', 'mushrooms', 'courgettes', 'fennel'], {
@@ -182,23 +172,23 @@ export const PASTA_TEMPLATES: RecipeTemplate[] = [
       seasoning: SEASONING,
     },
     steps: [
-      '{prep: vegetables, onion, garlic, meat}.',
+      '{prep: vegetables, onion, garlic, herbs, meat, cheese}.',
       'Fry the {meat} in the {oil} for {minutes: meat} minutes, breaking up any lumps, until {doneness: meat}.',
       'Add the {onion, vegetables} and cook for 6 minutes. Stir in the {garlic, herbs}. Pour in the {wine} and boil down by half.',
       'Add the {tomatoes} and a splash of water. Season, half cover and simmer for 30 minutes, until rich.',
       BOIL_PASTA,
-      `Toss the {pasta} in the sauce with a splash of the cooking water. ${FINISH_WITH_CHEESE}`,
+      'Toss the {pasta} in the sauce with a splash of the cooking water. Top with the {cheese}.',
     ],
   },
   {
     title: '{seafood, flavours} pasta',
     kind: 'pasta',
     styles: ['quick', 'adventurous'],
-    untimedMinutes: 15,
+    untimedMinutes: 6,
     slots: {
       pasta: PASTA,
       seafood: includeIfPresent(SHELLFISH),
-      flavours: buildAround(['garlic', ...CHILLIES], { maxCount: 2, defaults: ['garlic'] }),
+      flavours: buildAround(['garlic', 'chillies'], { maxCount: 2, defaults: ['garlic'] }),
       lemon: LEMON,
       tomatoes: garnishIfPresent(0.7, TOMATOES),
       herbs: {
@@ -213,14 +203,14 @@ export const PASTA_TEMPLATES: RecipeTemplate[] = [
       BOIL_PASTA,
       'Warm the {flavours} gently in the {oil} for 2 minutes, until fragrant but not brown. Stir in the {tomatoes}.',
       'Turn up the heat, add the {seafood} and cook for {minutes: seafood} minutes, until {doneness: seafood}.',
-      'Toss in the {pasta} with enough cooking water to make it glossy, and season. Add a squeeze of {lemon}. Finish with the chopped {herbs}.',
+      'Toss in the {pasta} with enough cooking water to make it glossy, and season. Squeeze in the {lemon}. Finish with the chopped {herbs}.',
     ],
   },
   {
     title: '{extras} carbonara',
     kind: 'pasta',
     styles: ['quick'],
-    untimedMinutes: 15,
+    untimedMinutes: 7,
     slots: {
       pasta: PASTA,
       eggs: buildAround(['egg yolks', 'eggs'], { amount: '2' }),

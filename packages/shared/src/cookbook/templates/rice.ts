@@ -57,7 +57,7 @@ export const RICE_TEMPLATES: RecipeTemplate[] = [
       'Heat the {oil} in a wide pan. Soften the {onion, vegetables.soft, vegetables.firm} for 7 minutes.',
       'Stir in the {rice, garlic} until glossy. Add the {wine} and let it bubble away. Ladle in the {stock} a little at a time, stirring, for 14 minutes.',
       'Add the {vegetables.crisp, vegetables.delicate}. Keep ladling and stirring for 5 minutes, until the rice is tender and the risotto is loose.',
-      'Beat in the {cheese}. Season well. Add a squeeze of {lemon}. Cover and rest off the heat for 2 minutes.',
+      'Beat in the {cheese}. Season well. Squeeze in the {lemon}. Cover and rest off the heat for 2 minutes.',
     ],
   },
   {
@@ -86,8 +86,9 @@ export const RICE_TEMPLATES: RecipeTemplate[] = [
           'fennel',
         ],
         {
+          minCount: 2,
           maxCount: 3,
-          defaults: ['red pepper', 'frozen peas'],
+          defaults: ['frozen peas', 'red peppers'],
         },
       ),
       rice: requireOneOf('160 g', 'paella rice'),
@@ -105,7 +106,7 @@ export const RICE_TEMPLATES: RecipeTemplate[] = [
       FRY_PROTEIN,
       'Fry the {onion, vegetables.soft} for 6 minutes. Stir in the {rice, garlic, paprika, saffron}.',
       'Add the {stock, vegetables.crisp} and season. Simmer for 15 minutes without stirring.',
-      'Scatter over the {protein, vegetables.delicate}. Cover and cook on a low heat for 5 minutes, until the rice is tender. Serve with wedges of {lemon}.',
+      'Scatter over the {protein, vegetables.delicate}. Cover and cook on a low heat for 5 minutes, until the rice is tender. Squeeze over the {lemon}.',
     ],
   },
   {
@@ -114,7 +115,7 @@ export const RICE_TEMPLATES: RecipeTemplate[] = [
     styles: ['quick', 'batch'],
     untimedMinutes: 6,
     slots: {
-      citrus: buildAround(['lemons', 'limes'], { defaults: ['lemon'], amount: '1' }),
+      citrus: buildAround(['lemons', 'limes'], { defaults: ['lemons'], amount: '1' }),
       vegetables: buildAround(
         [
           ...WILTING_LEAVES,
@@ -141,7 +142,7 @@ export const RICE_TEMPLATES: RecipeTemplate[] = [
     },
     steps: [
       '{prep: vegetables, onion}. Zest and juice the {citrus}. Rinse the {rice}.',
-      'Heat the {oil} in a pan with a lid. Fry the {onion, vegetables.soft, vegetables.firm} for 6 minutes. Stir in the {rice, cumin} and the zest.',
+      'Heat the {oil} in a pan with a lid. Fry the {onion, vegetables.soft, vegetables.firm} for 6 minutes. Stir in the zest with the {rice, cumin}.',
       'Add the {stock, vegetables.crisp} and season. Cover and cook on a low heat for 10 minutes.',
       'Stir in the {vegetables.delicate}. Leave covered, off the heat, for 5 minutes.',
       'Fluff with a fork, adding the juice to taste. Fold in the chopped {herbs}. Scatter with the {nuts}.',

@@ -28,15 +28,16 @@ const WHISK_DRESSING = 'Whisk the {oil, vinegar, mustard} in a large bowl and se
 
 export const SALAD_TEMPLATES: RecipeTemplate[] = [
   {
-    title: '{vegetables} salad with {beans}',
+    title: '{vegetables, topping, leaves} salad with {beans}',
     kind: 'salad',
     styles: ['quick'],
     untimedMinutes: 8,
     slots: {
       vegetables: buildAround([...RAW_VEGETABLES, 'avocados', 'spring onions'], {
+        minCount: 2,
         maxCount: 3,
         amount: 1.3,
-        defaults: ['tomatoes', 'cucumber'],
+        defaults: ['cucumber', 'tomatoes'],
       }),
       beans: buildAround(BEANS, { defaults: ['tinned chickpeas', 'tinned cannellini beans'] }),
       leaves: includeIfPresent([...SALAD_LEAVES, 'spinach'], { amount: 0.6 }),
@@ -48,8 +49,8 @@ export const SALAD_TEMPLATES: RecipeTemplate[] = [
     steps: [
       WHISK_DRESSING,
       '{prep: beans}. Toss the {beans} in the bowl and leave for 5 minutes to soak up the flavour.',
-      '{prep: vegetables, leaves}.',
-      '{prep: topping}. Fold in the {vegetables, leaves, olives}. Top with the {topping}. Scatter with the chopped {herbs}.',
+      '{prep: vegetables, leaves, topping}.',
+      'Fold in the {vegetables, leaves, olives}. Top with the {topping}. Scatter with the chopped {herbs}.',
     ],
   },
   {
@@ -81,18 +82,19 @@ export const SALAD_TEMPLATES: RecipeTemplate[] = [
       ),
       vegetables: includeIfPresent([...RAW_VEGETABLES, 'avocados'], { maxCount: 2, amount: 0.8 }),
       dressing: buildAround(['salad dressing'], {
-        defaults: ['vinaigrette', 'lemon juice'],
-        amount: '3 tbsp',
+        defaults: ['lemon juice', 'cider vinegar'],
+        amount: '2 tbsp',
       }),
       seeds: preferOneOf('2 tbsp', 'pumpkin seeds'),
-      oil: requireOliveOil('1 tbsp'),
+      oil: requireOliveOil('3 tbsp'),
       seasoning: SEASONING,
     },
     steps: [
-      '{prep: leaves, vegetables}. Dry the leaves well.',
+      '{prep: leaves, vegetables}. Dry the {leaves} well.',
       'Warm the {seeds} in a dry frying pan for 2 minutes, until they pop, then tip out.',
-      '{prep: protein}. Fry the {protein} in the {oil} for {minutes: protein} minutes, until {doneness: protein}.',
-      'Toss the {leaves, vegetables} with the {dressing} and season. Top with the {protein, seeds} and serve at once.',
+      '{prep: protein}. Fry the {protein} in a little of the {oil} for {minutes: protein} minutes, until {doneness: protein}.',
+      'Toss the {leaves, vegetables} with the {dressing} and the rest of the {oil}, and season.',
+      'Top with the {protein, seeds} and serve at once.',
     ],
   },
   {
@@ -136,6 +138,7 @@ export const SALAD_TEMPLATES: RecipeTemplate[] = [
           'celery',
         ],
         {
+          minCount: 2,
           maxCount: 3,
           amount: 1.2,
           defaults: ['carrots', 'cabbage'],

@@ -73,7 +73,7 @@ export function requireVinegar(amount: string): IngredientSlot {
 
 export const SEASONING = preferOneOf('to taste', 'salt and black pepper', 'salt');
 export const ONION: IngredientSlot = {
-  ...preferOneOf('1', 'onion'),
+  ...preferOneOf('1', 'onions'),
   accepts: ['onions', 'red onions'],
 };
 export const GARLIC = preferOneOf('2 cloves', 'garlic');
@@ -84,8 +84,8 @@ export const CUMIN = preferOneOf('1 tsp', 'ground cumin');
 export const PAPRIKA = preferOneOf('1 tsp', 'smoked paprika');
 export const CINNAMON = preferOneOf('½ tsp', 'ground cinnamon');
 export const MUSTARD = preferOneOf('1 tsp', 'Dijon mustard');
-export const LEMON = preferOneOf('½', 'lemon', 'lime');
-export const LIME = preferOneOf('1', 'lime', 'lemon');
+export const LEMON = preferOneOf('½', 'lemons', 'limes');
+export const LIME = preferOneOf('1', 'limes', 'lemons');
 export const SYRUP = preferOneOf('1 tbsp', 'honey', 'maple syrup');
 export const SOY_SAUCE = requireOneOf('2 tbsp', 'soy sauce', 'tamari', 'coconut aminos');
 export const TINNED_TOMATOES = requireOneOf('400 g', 'tinned tomatoes');
@@ -93,7 +93,7 @@ export const HERBS = garnishIfPresent('10 g', SOFT_HERBS);
 export const ITALIAN_HERBS = garnishIfPresent('10 g', ['basil', 'parsley', 'oregano', 'herbs']);
 export const CORIANDER = garnishIfPresent('10 g', ['coriander', 'mint', 'herbs']);
 export const COOKING_HERBS: IngredientSlot = {
-  ...preferOneOf('2 tsp', 'dried mixed herbs'),
+  ...preferOneOf('1 tsp', 'dried mixed herbs'),
   accepts: WOODY_HERBS,
 };
 export const PASTA_CHEESE: IngredientSlot = {
@@ -103,6 +103,6 @@ export const PASTA_CHEESE: IngredientSlot = {
 export const PASTA: IngredientSlot = {
   accepts: ['fresh pasta'],
   defaults: ['dried pasta', 'gluten-free pasta'],
-  amount: '180 g',
+  amount: 1,
 };
 export const SIDE_RICE = preferOneOf('150 g', 'basmati rice');

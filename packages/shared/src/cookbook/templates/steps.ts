@@ -1,4 +1,4 @@
-/** Steps that several templates share. They name the slots `protein`, `vegetables` and `pasta`. */
+// Text that several templates share. It names the slots `protein`, `vegetables` and `pasta`.
 
 export const FRY_PROTEIN =
   '{prep: protein}. Fry the {protein} for {minutes: protein} minutes, until {doneness: protein}, then lift out and rest on a plate.';
@@ -10,7 +10,7 @@ export const STEAM_CRISP_VEGETABLES =
   'Add the {vegetables.crisp} with a splash of water, cover and cook for 4 minutes, until just tender.';
 
 export const BOIL_PASTA =
-  'Boil the {pasta} in a large pan for as long as the packet says. Save a mug of the cooking water, then drain.';
+  'Boil the {pasta} in a large pan for {minutes: pasta} minutes, or as the packet says. Save a mug of the cooking water, then drain.';
 
 export const HEAT_OVEN = 'Heat the oven to 200°C/400°F.';
 

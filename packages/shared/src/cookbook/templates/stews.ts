@@ -49,7 +49,7 @@ export const STEW_TEMPLATES: RecipeTemplate[] = [
       puree: garnishIfPresent('2 tbsp', ['tomato purée']),
       onion: ONION,
       garlic: GARLIC,
-      chilli: { ...preferOneOf('1', 'chilli'), accepts: CHILLIES },
+      chilli: { ...preferOneOf('1', 'chillies'), accepts: CHILLIES, isMain: true },
       cumin: CUMIN,
       paprika: requireOneOf('2 tsp', 'smoked paprika'),
       topping: garnishIfPresent('4 tbsp', [
@@ -63,10 +63,10 @@ export const STEW_TEMPLATES: RecipeTemplate[] = [
       seasoning: SEASONING,
     },
     steps: [
-      '{prep: vegetables, onion, garlic, chilli, beans}.',
-      '{prep: meat}. Heat the {oil} in a deep pan. Fry the {meat} for {minutes: meat} minutes, until {doneness: meat}.',
+      '{prep: vegetables, onion, garlic, chilli}.',
+      '{prep: beans, meat}. Heat the {oil} in a deep pan. Fry the {meat} for {minutes: meat} minutes, until {doneness: meat}.',
       'Add the {onion, vegetables.soft} and fry for 6 minutes. Stir in the {garlic, chilli, cumin, paprika, puree}.',
-      'Add the {tomatoes, beans, vegetables.firm} and a good splash of water. Cover and simmer for 25 minutes. Meanwhile, cook the {rice}.',
+      'Add the {tomatoes, beans, vegetables.firm} with a good splash of water. Cover and simmer for 25 minutes. Meanwhile, cook the {rice}.',
       'Stir in the {vegetables.delicate} and cook for 3 minutes. Season well. Serve over the {rice}. Top with the {topping}.',
     ],
   },
@@ -87,6 +87,7 @@ export const STEW_TEMPLATES: RecipeTemplate[] = [
           'okra',
         ],
         {
+          minCount: 2,
           maxCount: 3,
           amount: 1.4,
           defaults: ['carrots', 'sweet potatoes'],
@@ -106,10 +107,10 @@ export const STEW_TEMPLATES: RecipeTemplate[] = [
     },
     steps: [
       '{prep: vegetables, onion, garlic}.',
-      'Heat the {oil} in a deep pan. Fry the {onion, vegetables.soft} for 7 minutes. Stir in the {garlic, spice} until fragrant.',
-      '{prep: chickpeas}. Chop the {fruit}. Add the {chickpeas, fruit, stock, vegetables.firm}, cover and simmer for 18 minutes.',
+      'Chop the {fruit}. Heat the {oil} in a deep pan. Fry the {onion, vegetables.soft} for 7 minutes. Stir in the {garlic, spice} until fragrant.',
+      '{prep: chickpeas}. Add the {chickpeas, fruit, stock, vegetables.firm}, cover and simmer for 18 minutes.',
       'Add the {vegetables.crisp, vegetables.delicate} and simmer for 7 minutes, until tender.',
-      'Prepare the {grain} as the packet says. Season the tagine well. Add a squeeze of {lemon}. Scatter with the chopped {herbs}.',
+      'Prepare the {grain} as the packet says. Season the tagine well. Squeeze in the {lemon}. Scatter with the chopped {herbs}.',
     ],
   },
   {
@@ -120,6 +121,7 @@ export const STEW_TEMPLATES: RecipeTemplate[] = [
     slots: {
       meat: includeIfPresent(['sausages', 'chorizo', 'bacon', 'chicken thighs', 'chicken']),
       vegetables: buildAround([...STEWING_VEGETABLES, 'leeks', 'celery', 'fennel'], {
+        minCount: 2,
         maxCount: 3,
         defaults: ['carrots', 'frozen spinach'],
       }),
@@ -134,7 +136,7 @@ export const STEW_TEMPLATES: RecipeTemplate[] = [
       seasoning: SEASONING,
     },
     steps: [
-      '{prep: vegetables, onion, garlic}.',
+      '{prep: vegetables, onion, garlic, herbs}.',
       '{prep: meat}. Heat the {oil} in a deep pan. Fry the {meat} for {minutes: meat} minutes, until {doneness: meat}.',
       'Add the {onion, vegetables.soft} and fry for 6 minutes. Stir in the {garlic, puree, herbs}. Pour in the {wine} and boil down by half.',
       '{prep: beans}. Add the {beans, stock, vegetables.firm}, cover and simmer for 18 minutes.',
@@ -168,10 +170,10 @@ export const STEW_TEMPLATES: RecipeTemplate[] = [
       seasoning: SEASONING,
     },
     steps: [
-      '{prep: meat, vegetables, onion}.',
+      '{prep: meat, vegetables, onion, herbs}.',
       'Season the {meat} and brown in the {oil} in a heavy pan for 8 minutes. Add the {onion} and stir until golden.',
       'Stir in the {flour, puree, herbs}. Add the {wine, stock}, cover and simmer very gently for 1 hour.',
-      'Add the {vegetables}, cover and simmer for 40 minutes, until the {meat} is fork-tender and at least 71°C/160°F.',
+      'Add the {vegetables}, cover and simmer for 40 minutes, until everything is fork-tender and at least 71°C/160°F.',
       'Skim off any fat, season to taste and serve in warm bowls.',
     ],
   },
