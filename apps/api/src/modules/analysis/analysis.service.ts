@@ -1,5 +1,7 @@
 import { sanitizeDetectedItems, type AnalysisOptions, type DetectedItem } from '@crisper/shared';
 import { Inject, Injectable } from '@nestjs/common';
+import { availableParallelism } from 'node:os';
+import pLimit from 'p-limit';
 import { SETTINGS, type Settings } from '../../config/settings';
 import { ModelClient } from '../model/model-client';
 import { createAnalysisPrompt } from './analysis-prompt';
@@ -14,6 +16,9 @@ import { VisionCheck } from './vision-check';
 
 @Injectable()
 export class AnalysisService {
+  /** Decoding more photos at a time than there are cores costs memory and gains no speed. */
+  private readonly decoderLimit = pLimit(availableParallelism());
+
   constructor(
     @Inject(SETTINGS) private readonly settings: Settings,
     @Inject(ModelClient) private readonly model: ModelClient,
@@ -25,7 +30,7 @@ export class AnalysisService {
     options: AnalysisOptions,
     signal: AbortSignal,
   ): Promise<DetectedItem[]> {
-    const photos = await Promise.all(uploads.map(preparePhoto));
+    const photos = await this.decoderLimit.map(uploads, preparePhoto);
     const boxOrder = this.settings.MODEL_BOX_ORDER;
     const task = {
       name: 'detected_items',

@@ -1,11 +1,20 @@
 import { MAX_PHOTO_EDGE_PIXELS } from '@crisper/shared';
-import sharp from 'sharp';
+import sharp, { type SharpOptions } from 'sharp';
 import { ApiError } from '../../common/api-error';
 import { MAX_PHOTO_MEGAPIXELS } from '../../common/limits';
 
 const JPEG_SIGNATURE = Buffer.from([0xff, 0xd8, 0xff]);
 /** Vision encoders need at least one whole patch in each direction. */
 const MIN_PHOTO_EDGE_PIXELS = 32;
+
+const DECODER_OPTIONS: SharpOptions = {
+  // Some cameras write JPEGs that decode with harmless warnings, on which sharp fails by default.
+  failOn: 'error',
+  // Applying a colour profile doubles the CPU time, for a small change in saturation.
+  ignoreIcc: true,
+  // `preparePhoto` checks the dimensions itself, to tell an oversized photo from a damaged one.
+  limitInputPixels: false,
+};
 
 // No photo is read twice, so the cache would only keep photos in memory.
 sharp.cache(false);
@@ -25,8 +34,7 @@ export async function preparePhoto(upload: Buffer, photoIndex: number): Promise<
     throw new ApiError('unsupported_media_type', `${field}: expected a JPEG`);
   }
 
-  // Some cameras write JPEGs that decode with harmless warnings, on which sharp fails by default.
-  const image = sharp(upload, { failOn: 'error', limitInputPixels: false });
+  const image = sharp(upload, DECODER_OPTIONS);
   const { width, height } = await image.metadata().catch(rejectDamagedPhoto);
   if (width * height > MAX_PHOTO_MEGAPIXELS * 1e6) {
     throw new ApiError(
