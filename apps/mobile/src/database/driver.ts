@@ -1,0 +1,9 @@
+export type SqlValue = string | number | null;
+
+/** One SQLite connection. */
+export interface DatabaseDriver {
+  /** Runs one or more statements that have no parameters. */
+  execute(statements: string): Promise<void>;
+  /** Runs one statement and returns each row as an array of column values. */
+  query(statement: string, parameters: SqlValue[]): Promise<SqlValue[][]>;
+}

@@ -1,0 +1,29 @@
+import { StyleSheet, useColorScheme, useWindowDimensions } from 'react-native';
+import { darkColors, lightColors, type Colors } from './colors';
+
+const MIN_ROW_LAYOUT_WIDTH = 300;
+
+export function useIsDarkTheme(): boolean {
+  return useColorScheme() === 'dark';
+}
+
+export function useColors(): Colors {
+  return useIsDarkTheme() ? darkColors : lightColors;
+}
+
+/** Builds a style sheet once per theme, and returns the hook that selects the current one. */
+export function createStylesHook<Styles extends StyleSheet.NamedStyles<Styles>>(
+  createStyles: (colors: Colors) => Styles,
+): () => Styles {
+  const lightStyles = StyleSheet.create(createStyles(lightColors));
+  const darkStyles = StyleSheet.create(createStyles(darkColors));
+  return function useStyles() {
+    return useIsDarkTheme() ? darkStyles : lightStyles;
+  };
+}
+
+/** Whether text is so large for the screen's width that side-by-side content must stack. */
+export function useIsStacked(): boolean {
+  const { width, fontScale } = useWindowDimensions();
+  return width / fontScale < MIN_ROW_LAYOUT_WIDTH;
+}
