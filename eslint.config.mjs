@@ -1,7 +1,7 @@
 import expoConfig from 'eslint-config-expo/flat.js';
 import { defineConfig, globalIgnores } from 'eslint/config';
 import { readdirSync } from 'node:fs';
-import typescriptEslint from 'typescript-eslint';
+import { configs as typescriptConfigs } from 'typescript-eslint';
 
 const TEST_FILES = ['**/*.test.{ts,tsx}'];
 const MOBILE_SOURCE = './apps/mobile/src';
@@ -58,7 +58,7 @@ export default defineConfig(
   {
     files: ['**/*.{ts,tsx}'],
     rules: {
-      ...Object.assign({}, ...typescriptEslint.configs.strict.map((config) => config.rules)),
+      ...Object.assign({}, ...typescriptConfigs.strict.map((config) => config.rules)),
       '@typescript-eslint/no-extraneous-class': ['error', { allowWithDecorator: true }],
       '@typescript-eslint/no-restricted-imports': ['error', { paths: BARREL_IMPORTS }],
       // The type checker covers these, and they parse every imported package.

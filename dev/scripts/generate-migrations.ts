@@ -13,4 +13,7 @@ execFileSync('npx', ['drizzle-kit', 'generate', ...process.argv.slice(2)], {
 const statements = readMigrationFiles({ migrationsFolder: MIGRATIONS_DIRECTORY }).map((migration) =>
   migration.sql.join(''),
 );
-writeFileSync(`${MIGRATIONS_DIRECTORY}/statements.json`, `${JSON.stringify(statements, null, 2)}\n`);
+writeFileSync(
+  `${MIGRATIONS_DIRECTORY}/statements.json`,
+  `${JSON.stringify(statements, null, 2)}\n`,
+);

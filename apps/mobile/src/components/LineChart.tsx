@@ -73,7 +73,13 @@ export function LineChart({ points, tone, label, variant }: LineChartProps): Rea
           {variant === 'grid' &&
             GRID_SCORES.map((score) => (
               <Fragment key={score}>
-                <Line x1={left} x2={width} y1={getY(score)} y2={getY(score)} stroke={colors.cardBorder} />
+                <Line
+                  x1={left}
+                  x2={width}
+                  y1={getY(score)}
+                  y2={getY(score)}
+                  stroke={colors.cardBorder}
+                />
                 <Text {...axisText} x={0} y={getY(score) + spacing.xs}>
                   {score}
                 </Text>

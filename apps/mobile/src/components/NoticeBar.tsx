@@ -26,9 +26,7 @@ export function NoticeBar(): ReactNode {
       visible
       duration={notice.undo || notice.isError ? LONG_DURATION_MS : BRIEF_DURATION_MS}
       onDismiss={() => dismissNotice(context)}
-      action={
-        notice.undo && { label: 'Undo', labelStyle: styles.undoLabel, onPress: () => undo() }
-      }
+      action={notice.undo && { label: 'Undo', labelStyle: styles.undoLabel, onPress: () => undo() }}
       accessibilityLiveRegion="none"
       wrapperStyle={styles.wrapper}
       style={styles.bar}

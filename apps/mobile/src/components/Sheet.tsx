@@ -50,7 +50,10 @@ export function Sheet({
           onAccessibilityEscape={onClose}
           style={[
             styles.sheet,
-            { marginTop: insets.top + spacing.lg, paddingBottom: Math.max(insets.bottom, spacing.lg) },
+            {
+              marginTop: insets.top + spacing.lg,
+              paddingBottom: Math.max(insets.bottom, spacing.lg),
+            },
           ]}
         >
           <View style={styles.header}>

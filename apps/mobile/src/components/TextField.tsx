@@ -36,7 +36,9 @@ export function TextField({
   return (
     <View style={styles.field}>
       {!isLabelHidden && <ThemedText variant="secondaryStrong">{label}</ThemedText>}
-      <View style={[styles.frame, isFocused && styles.focusedFrame, !!error && styles.invalidFrame]}>
+      <View
+        style={[styles.frame, isFocused && styles.focusedFrame, !!error && styles.invalidFrame]}
+      >
         {Icon && <Icon size={sizes.icon} color={colors.secondaryText} style={styles.icon} />}
         <TextInput
           aria-label={label}

@@ -8,7 +8,8 @@ export async function openExpoSqliteDriver(): Promise<DatabaseDriver> {
     async query(statement, parameters) {
       const prepared = await connection.prepareAsync(statement);
       try {
-        const result = await prepared.executeForRawResultAsync<Record<string, SqlValue>>(parameters);
+        const result =
+          await prepared.executeForRawResultAsync<Record<string, SqlValue>>(parameters);
         return await result.getAllAsync();
       } finally {
         // After a failed statement, finalizeAsync rejects too and would replace the first error.

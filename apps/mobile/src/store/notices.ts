@@ -23,11 +23,13 @@ export async function undoNotice(context: AppContext): Promise<void> {
 }
 
 // The native modules pass on the message of SQLite or of the operating system, without its code.
-const FULL_DISK_MESSAGE = /disk is full|SQLITE_FULL|ENOSPC|no space left|enough space|out of space/i;
+const FULL_DISK_MESSAGE =
+  /disk is full|SQLITE_FULL|ENOSPC|no space left|enough space|out of space/i;
 
 export function isFullDiskError(error: unknown): boolean {
   return (
-    error instanceof Error && (FULL_DISK_MESSAGE.test(error.message) || isFullDiskError(error.cause))
+    error instanceof Error &&
+    (FULL_DISK_MESSAGE.test(error.message) || isFullDiskError(error.cause))
   );
 }
 

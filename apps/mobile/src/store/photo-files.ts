@@ -23,7 +23,9 @@ export function getHistoryStart({ today, timeZone }: Moment): Timestamp {
 
 export async function deleteExpiredCrops(context: AppContext): Promise<void> {
   const cutoff = getHistoryStart(context.services.clock.getMoment());
-  const paths = await context.database.write((connection) => detachExpiredCrops(connection, cutoff));
+  const paths = await context.database.write((connection) =>
+    detachExpiredCrops(connection, cutoff),
+  );
   await discardPhotoFiles(context, paths);
 }
 

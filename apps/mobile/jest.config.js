@@ -1,0 +1,27 @@
+const path = require('node:path');
+
+function createProject(platform) {
+  const { transform, transformIgnorePatterns } = require(`jest-expo/${platform}/jest-preset`);
+  const [babelJest, babelOptions] = transform['\\.[jt]sx?$'];
+  const babelTransform = [
+    babelJest,
+    { ...babelOptions, configFile: path.join(__dirname, 'babel.config.js') },
+  ];
+  return {
+    displayName: platform,
+    preset: `jest-expo/${platform}`,
+    rootDir: path.join(__dirname, '../..'),
+    roots: ['<rootDir>/apps/mobile'],
+    // Vitest runs the other tests, which need no React Native.
+    testMatch: ['**/*.test.tsx', '**/*.native.test.ts'],
+    setupFiles: ['<rootDir>/dev/testing/jest-setup.js'],
+    setupFilesAfterEnv: ['<rootDir>/dev/testing/jest-setup-after-env.js'],
+    transform: { '\\.[jt]sx?$': babelTransform, '\\.mjs$': babelTransform },
+    // These packages publish untranspiled modules too.
+    transformIgnorePatterns: transformIgnorePatterns.map((pattern) =>
+      pattern.replace('(?!(', '(?!(lucide-react-native|@shopify/flash-list|'),
+    ),
+  };
+}
+
+module.exports = { projects: ['ios', 'android'].map(createProject), testTimeout: 60_000 };

@@ -1,0 +1,24 @@
+import { DarkTheme, DefaultTheme, Stack, ThemeProvider } from 'expo-router';
+import { StatusBar } from 'expo-status-bar';
+import type { ReactNode } from 'react';
+import { useAppState } from '../store/hooks';
+import { useColors, useIsDarkTheme } from '../theme/hooks';
+
+export function RootLayout(): ReactNode {
+  const hasProfile = useAppState((state) => state.profile !== undefined);
+  const { background } = useColors();
+  const baseTheme = useIsDarkTheme() ? DarkTheme : DefaultTheme;
+  return (
+    <ThemeProvider value={{ ...baseTheme, colors: { ...baseTheme.colors, background } }}>
+      <StatusBar style="auto" />
+      <Stack screenOptions={{ headerShown: false, animation: 'fade' }}>
+        <Stack.Protected guard={hasProfile}>
+          <Stack.Screen name="(main)" />
+        </Stack.Protected>
+        <Stack.Protected guard={!hasProfile}>
+          <Stack.Screen name="onboarding" />
+        </Stack.Protected>
+      </Stack>
+    </ThemeProvider>
+  );
+}

@@ -1,0 +1,17 @@
+import { Tabs } from 'expo-router/js-tabs';
+import type { ReactNode } from 'react';
+import { TabBar } from './TabBar';
+
+export function TabsLayout(): ReactNode {
+  return (
+    <Tabs
+      screenOptions={{ headerShown: false }}
+      tabBar={({ state, navigation }) => (
+        <TabBar
+          selectedRouteName={state.routes[state.index]?.name}
+          onSelect={(routeName) => navigation.navigate(routeName)}
+        />
+      )}
+    />
+  );
+}

@@ -1,0 +1,49 @@
+import { hide as hideSplashScreen } from 'expo-splash-screen';
+import { useCallback, useEffect, useState } from 'react';
+import { AppState } from 'react-native';
+import type { Services } from '../services/services';
+import type { AppContext } from '../store/app-context';
+import { refreshState } from '../store/commit';
+import { createAppContext } from '../store/create-app-context';
+import { watchDayChanges } from '../store/day-change';
+
+interface StartupOutcome {
+  context?: AppContext;
+  error?: unknown;
+}
+
+function startSubscribers(context: AppContext): () => void {
+  const stopWatchingDays = watchDayChanges(context);
+  const foregroundSubscription = AppState.addEventListener('change', (status) => {
+    if (status === 'active') refreshState(context);
+  });
+  return () => {
+    stopWatchingDays();
+    foregroundSubscription.remove();
+  };
+}
+
+/** Both `context` and `error` are undefined while the database opens. */
+export function useAppStartup(services: Services): StartupOutcome & { retry(): void } {
+  const [outcome, setOutcome] = useState<StartupOutcome>({});
+
+  const startApp = useCallback(() => {
+    void createAppContext(services)
+      .then(
+        (context) => setOutcome({ context }),
+        (error: unknown) => setOutcome({ error }),
+      )
+      .finally(hideSplashScreen);
+  }, [services]);
+
+  useEffect(startApp, [startApp]);
+  useEffect(() => outcome.context && startSubscribers(outcome.context), [outcome.context]);
+
+  return {
+    ...outcome,
+    retry() {
+      setOutcome({});
+      startApp();
+    },
+  };
+}
