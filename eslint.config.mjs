@@ -98,6 +98,12 @@ export default defineConfig(
     },
   },
   {
+    // These files run on Node, where Metro does not inline the environment.
+    files: ['{apps/api,dev,e2e}/**'],
+    ignores: ['dev/mobile/**'],
+    rules: { 'expo/no-env-var-destructuring': 'off' },
+  },
+  {
     files: ['**/*.js'],
     languageOptions: { globals: { __dirname: 'readonly', jest: 'readonly' } },
   },

@@ -17,9 +17,9 @@ function createProject(platform) {
     setupFiles: ['<rootDir>/dev/testing/jest-setup.js'],
     setupFilesAfterEnv: ['<rootDir>/dev/testing/jest-setup-after-env.js'],
     transform: { '\\.[jt]sx?$': babelTransform, '\\.mjs$': babelTransform },
-    // These packages publish untranspiled modules too.
+    // These packages publish assets or untranspiled modules too.
     transformIgnorePatterns: transformIgnorePatterns.map((pattern) =>
-      pattern.replace('(?!(', '(?!(lucide-react-native|@shopify/flash-list|'),
+      pattern.replace('(?!(', '(?!(fluentui-emoji|lucide-react-native|@shopify/flash-list|'),
     ),
   };
 }

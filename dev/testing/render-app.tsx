@@ -107,3 +107,8 @@ function emitAppState(status: 'active'): void {
     if (eventType === 'change' && !isRemoved) listener(status);
   }
 }
+
+/** For a test that provokes a failure, which the app logs. Other console output fails a test. */
+export function allowErrorLogs(): void {
+  jest.spyOn(console, 'error').mockImplementation(() => undefined);
+}

@@ -3,7 +3,7 @@ import which from 'which';
 import type {} from '../../dev/fakes/dev-controls';
 import { TEST_TIME, TEST_TIME_ZONE } from '../../dev/fixtures/time';
 
-const BUNDLE_TIMEOUT_MS = 600_000;
+const BUNDLE_TIMEOUT_MS = 300_000;
 const ACTION_TIMEOUT_MS = 30_000;
 
 export const PHONE_VIEWPORT = { width: 390, height: 844 };

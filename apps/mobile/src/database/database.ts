@@ -34,6 +34,7 @@ export async function openDatabase(driver: DatabaseDriver): Promise<Database> {
       // For `get`, Drizzle expects the first row itself, or undefined.
       return { rows: method === 'get' ? (rows[0] as unknown[]) : rows };
     },
+    undefined,
     { casing: 'snake_case' },
   );
   const mutex = new Mutex();

@@ -31,7 +31,10 @@ export function useAppStartup(services: Services): StartupOutcome & { retry(): v
     void createAppContext(services)
       .then(
         (context) => setOutcome({ context }),
-        (error: unknown) => setOutcome({ error }),
+        (error: unknown) => {
+          console.error(error);
+          setOutcome({ error });
+        },
       )
       .finally(hideSplashScreen);
   }, [services]);

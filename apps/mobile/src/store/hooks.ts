@@ -41,6 +41,7 @@ export function useAction<Arguments extends unknown[], Result>(
       try {
         return { ok: true, value: await action(context, ...actionArguments) };
       } catch (error) {
+        console.error(error);
         showErrorNotice(context, error);
         return { ok: false };
       } finally {
