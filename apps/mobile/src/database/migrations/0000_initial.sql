@@ -50,6 +50,20 @@ CREATE TABLE `profiles` (
 	`created_at` integer NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE `recipe_days` (
+	`date` text PRIMARY KEY NOT NULL,
+	`regeneration_count` integer NOT NULL,
+	`picked_item_ids` text NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE `recipe_sets` (
+	`sequence_number` integer PRIMARY KEY NOT NULL,
+	`recipe_ids` text NOT NULL,
+	`item_ids` text NOT NULL,
+	`profile_key` text NOT NULL,
+	`is_fallback` integer NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE `recipes` (
 	`id` text PRIMARY KEY NOT NULL,
 	`title` text NOT NULL,

@@ -15,3 +15,19 @@ export const recipes = sqliteTable('recipes', {
   saved: integer({ mode: 'boolean' }).notNull(),
   createdAt: integer().notNull(),
 });
+
+/** The latest sets of suggestions. The highest `sequenceNumber` is the newest. */
+export const recipeSets = sqliteTable('recipe_sets', {
+  sequenceNumber: integer().primaryKey(),
+  recipeIds: text({ mode: 'json' }).$type<string[]>().notNull(),
+  itemIds: text({ mode: 'json' }).$type<string[]>().notNull(),
+  profileKey: text().notNull(),
+  isFallback: integer({ mode: 'boolean' }).notNull(),
+});
+
+/** At most one row. */
+export const recipeDays = sqliteTable('recipe_days', {
+  date: text().primaryKey(),
+  regenerationCount: integer().notNull(),
+  pickedItemIds: text({ mode: 'json' }).$type<string[]>().notNull(),
+});
