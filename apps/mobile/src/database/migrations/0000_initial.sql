@@ -87,7 +87,8 @@ CREATE TABLE `scans` (
 	`status` text NOT NULL,
 	`error_message` text,
 	`photo_paths` text NOT NULL,
-	`review_items` text NOT NULL
+	`review_items` text NOT NULL,
+	`unseen_decisions` text NOT NULL
 );
 --> statement-breakpoint
 CREATE INDEX `scans_by_status` ON `scans` (`status`,`taken_at`);

@@ -1,6 +1,6 @@
 import { STORAGE_AREAS } from '@crisper/shared';
 import { index, integer, sqliteTable, text } from 'drizzle-orm/sqlite-core';
-import { SCAN_STATUSES, type ReviewItem } from '../../domain/scan/scan';
+import { SCAN_STATUSES, type ReviewItem, type Scan } from '../../domain/scan/scan';
 
 export const scans = sqliteTable(
   'scans',
@@ -13,6 +13,7 @@ export const scans = sqliteTable(
     errorMessage: text(),
     photoPaths: text({ mode: 'json' }).$type<string[]>().notNull(),
     reviewItems: text({ mode: 'json' }).$type<ReviewItem[]>().notNull(),
+    unseenDecisions: text({ mode: 'json' }).$type<Scan['unseenDecisions']>().notNull(),
   },
   (table) => [index('scans_by_status').on(table.status, table.takenAt)],
 );

@@ -1,0 +1,63 @@
+import type { BoundingBox, DetectedItem } from '@crisper/shared';
+
+export interface Size {
+  width: number;
+  height: number;
+}
+
+export interface PixelRectangle extends Size {
+  originX: number;
+  originY: number;
+}
+
+export interface PhotoLocation {
+  photoPath: string;
+  box: BoundingBox;
+}
+
+/** The margin around a food, as a factor on the longer side of its box. */
+const CROP_PADDING_FACTOR = 1.12;
+/** A smaller crop would be a blur in the header of Item Detail. */
+const MIN_CROP_EDGE_PIXELS = 200;
+/** A tall carton or a long cucumber is cut off at its ends before its neighbours fill the crop. */
+const MAX_CROP_TO_SHORT_SIDE_RATIO = 2;
+
+/** Undefined when the model gave no box, or did not say which of several photos it is on. */
+export function locateDetection(
+  detection: DetectedItem | null,
+  photoPaths: string[],
+): PhotoLocation | undefined {
+  if (!detection?.boundingBox) return undefined;
+  if (detection.photoIndex === undefined && photoPaths.length > 1) return undefined;
+  const photoPath = photoPaths[detection.photoIndex ?? 0];
+  return photoPath === undefined ? undefined : { photoPath, box: detection.boundingBox };
+}
+
+/** Returns the part of `photo` that has the size `window` and is nearest to being centred on `box`. */
+export function centreWindowOnBox(box: BoundingBox, photo: Size, window: Size): PixelRectangle {
+  const getOrigin = (centreFraction: number, photoLength: number, windowLength: number): number =>
+    Math.round(
+      Math.max(
+        0,
+        Math.min(centreFraction * photoLength - windowLength / 2, photoLength - windowLength),
+      ),
+    );
+  return {
+    ...window,
+    originX: getOrigin(box.x + box.width / 2, photo.width, window.width),
+    originY: getOrigin(box.y + box.height / 2, photo.height, window.height),
+  };
+}
+
+/** Returns a square around `box`, in whole pixels, that lies within `photo`. */
+export function getCropRectangle(box: BoundingBox, photo: Size): PixelRectangle {
+  const boxSides = [box.width * photo.width, box.height * photo.height];
+  const preferredEdge = Math.min(
+    Math.max(...boxSides) * CROP_PADDING_FACTOR,
+    Math.min(...boxSides) * MAX_CROP_TO_SHORT_SIDE_RATIO,
+  );
+  const edge = Math.round(
+    Math.min(Math.max(preferredEdge, MIN_CROP_EDGE_PIXELS), photo.width, photo.height),
+  );
+  return centreWindowOnBox(box, photo, { width: edge, height: edge });
+}
