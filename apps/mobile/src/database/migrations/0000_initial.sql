@@ -1,3 +1,29 @@
+CREATE TABLE `grocery_entries` (
+	`id` text PRIMARY KEY NOT NULL,
+	`name` text NOT NULL,
+	`normalized_name` text NOT NULL,
+	`quantity` text,
+	`source` text NOT NULL,
+	`state` text NOT NULL,
+	`created_at` integer NOT NULL,
+	`bought_at` integer,
+	`dismissed_at` integer
+);
+--> statement-breakpoint
+CREATE UNIQUE INDEX `grocery_entries_by_name` ON `grocery_entries` (`normalized_name`);--> statement-breakpoint
+CREATE TABLE `purchases` (
+	`id` text PRIMARY KEY NOT NULL,
+	`normalized_name` text NOT NULL,
+	`purchased_at` integer NOT NULL
+);
+--> statement-breakpoint
+CREATE INDEX `purchases_by_name` ON `purchases` (`normalized_name`,`purchased_at`);--> statement-breakpoint
+CREATE TABLE `staples` (
+	`normalized_name` text PRIMARY KEY NOT NULL,
+	`times_seen` integer NOT NULL,
+	`last_seen_at` integer NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE `food_items` (
 	`id` text PRIMARY KEY NOT NULL,
 	`name` text NOT NULL,
@@ -22,6 +48,7 @@ CREATE TABLE `food_items` (
 --> statement-breakpoint
 CREATE INDEX `food_items_by_status` ON `food_items` (`status`,`resolved_at`);--> statement-breakpoint
 CREATE INDEX `food_items_by_name` ON `food_items` (`normalized_name`,`resolved_at`);--> statement-breakpoint
+CREATE INDEX `food_items_by_name_and_first_seen` ON `food_items` (`normalized_name`,`first_seen_at`);--> statement-breakpoint
 CREATE INDEX `food_items_with_crop` ON `food_items` (`resolved_at`) WHERE photo_crop_path is not null;--> statement-breakpoint
 CREATE TABLE `item_observations` (
 	`id` text PRIMARY KEY NOT NULL,

@@ -30,6 +30,7 @@ export const foodItems = sqliteTable(
   (table) => [
     index('food_items_by_status').on(table.status, table.resolvedAt),
     index('food_items_by_name').on(table.normalizedName, table.resolvedAt),
+    index('food_items_by_name_and_first_seen').on(table.normalizedName, table.firstSeenAt),
     index('food_items_with_crop')
       .on(table.resolvedAt)
       .where(sql`photo_crop_path is not null`),
