@@ -1,3 +1,16 @@
+CREATE TABLE `cooking_sessions` (
+	`id` text PRIMARY KEY NOT NULL,
+	`recipe_id` text NOT NULL,
+	`title` text NOT NULL,
+	`servings` integer NOT NULL,
+	`ingredients` text NOT NULL,
+	`steps` text NOT NULL,
+	`uses_item_ids` text NOT NULL,
+	`used_item_names` text NOT NULL,
+	`step_index` integer NOT NULL,
+	`timers` text NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE `grocery_entries` (
 	`id` text PRIMARY KEY NOT NULL,
 	`name` text NOT NULL,
@@ -75,6 +88,12 @@ CREATE TABLE `profiles` (
 	`alert_lead_days` integer NOT NULL,
 	`alert_time` text NOT NULL,
 	`created_at` integer NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE `fridge_personalities` (
+	`scan_count` integer PRIMARY KEY NOT NULL,
+	`type` text NOT NULL,
+	`is_celebrated` integer NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE `recipe_days` (

@@ -1,0 +1,24 @@
+import { formatCount } from '../wording';
+
+function splitSeconds(totalSeconds: number): Record<'hour' | 'minute' | 'second', number> {
+  return {
+    hour: Math.floor(totalSeconds / 3600),
+    minute: Math.floor(totalSeconds / 60) % 60,
+    second: totalSeconds % 60,
+  };
+}
+
+/** "4:05", "1:30:00". */
+export function formatCountdown(totalSeconds: number): string {
+  const { hour, minute, second } = splitSeconds(totalSeconds);
+  const [first, ...rest] = hour > 0 ? [hour, minute, second] : [minute, second];
+  return [first, ...rest.map((value) => String(value).padStart(2, '0'))].join(':');
+}
+
+/** "4 minutes 5 seconds": a screen reader says "4:05" as a time of day. */
+export function describeDuration(totalSeconds: number): string {
+  return Object.entries(splitSeconds(totalSeconds))
+    .filter(([, count]) => count > 0)
+    .map(([unit, count]) => formatCount(count, unit))
+    .join(' ');
+}

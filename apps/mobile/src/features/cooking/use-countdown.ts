@@ -1,0 +1,69 @@
+import { useIsFocused } from 'expo-router';
+import { useCallback, useSyncExternalStore } from 'react';
+import { AccessibilityInfo } from 'react-native';
+import { playLightHaptic } from '../../components/haptics';
+import { getRemainingMs, SECOND_MS, type CookingTimer } from '../../domain/cooking/timer';
+import { describeDuration, formatCountdown } from '../../domain/cooking/timer-text';
+import { subscribeToRevisions } from '../../store/commit';
+import { useAppContext } from '../../store/hooks';
+
+export type TimerStatus = CookingTimer['state'] | 'finished';
+
+interface Countdown {
+  status: TimerStatus;
+  /** The share of the duration that remains, from 0 to 1. */
+  fraction: number;
+  /** "4:05". */
+  text: string;
+  /** What a screen reader says in place of `text`. */
+  description: string;
+}
+
+/** Renders its component once a second while `timer` runs, and signals when it finishes. */
+export function useCountdown(timer: CookingTimer): Countdown {
+  const context = useAppContext();
+  const isFocused = useIsFocused();
+  const readRemainingMs = useCallback(
+    () => getRemainingMs(timer, context.services.clock.getMoment().now),
+    [context, timer],
+  );
+
+  const subscribe = useCallback(
+    (notifyReact: () => void) => {
+      let timeoutId: ReturnType<typeof setTimeout> | undefined;
+
+      function scheduleTick(): void {
+        const remainingMs = readRemainingMs();
+        clearTimeout(timeoutId);
+        notifyReact();
+        if (!isFocused || timer.state === 'paused' || remainingMs === 0) return;
+        timeoutId = setTimeout(handleTick, remainingMs % SECOND_MS || SECOND_MS);
+      }
+
+      function handleTick(): void {
+        if (readRemainingMs() === 0) {
+          playLightHaptic();
+          AccessibilityInfo.announceForAccessibility(`Time's up for step ${timer.stepIndex + 1}`);
+        }
+        scheduleTick();
+      }
+
+      scheduleTick();
+      // No timeout fires in the background; the return to the foreground is a revision.
+      const unsubscribe = subscribeToRevisions(context, scheduleTick);
+      return () => {
+        unsubscribe();
+        clearTimeout(timeoutId);
+      };
+    },
+    [context, isFocused, readRemainingMs, timer],
+  );
+
+  const seconds = useSyncExternalStore(subscribe, () => Math.ceil(readRemainingMs() / SECOND_MS));
+  return {
+    status: seconds === 0 ? 'finished' : timer.state,
+    fraction: Math.min(1, (seconds * SECOND_MS) / timer.durationMs),
+    text: formatCountdown(seconds),
+    description: seconds === 0 ? "time's up" : `${describeDuration(seconds)} left`,
+  };
+}
