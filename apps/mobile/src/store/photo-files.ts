@@ -1,7 +1,6 @@
 import { detachExpiredCrops, listCropPaths } from '../database/repositories/items';
 import { listUnconfirmedScans } from '../database/repositories/scans';
-import { addCalendarDays, getStartOfDay, type Moment, type Timestamp } from '../domain/dates';
-import { HISTORY_DAYS } from '../domain/items/food-item';
+import { getHistoryStart } from '../domain/items/food-item';
 import { listScanFilePaths } from '../domain/scan/scan';
 import type { AppContext } from './app-context';
 
@@ -15,10 +14,6 @@ export function createPhotoPath({ services }: AppContext): string {
 /** Never rejects: a file that remains is an orphan, which the next launch deletes. */
 export async function discardPhotoFiles({ services }: AppContext, paths: string[]): Promise<void> {
   await services.photoStorage.deleteFiles(paths).catch(() => undefined);
-}
-
-export function getHistoryStart({ today, timeZone }: Moment): Timestamp {
-  return getStartOfDay(addCalendarDays(today, -HISTORY_DAYS), timeZone);
 }
 
 export async function deleteExpiredCrops(context: AppContext): Promise<void> {

@@ -1,5 +1,5 @@
 import type { FoodCategory, StorageArea } from '@crisper/shared';
-import type { LocalDate, Timestamp } from '../dates';
+import { addCalendarDays, getStartOfDay, type LocalDate, type Moment, type Timestamp } from '../dates';
 
 export const ITEM_STATUSES = ['active', 'used', 'discarded', 'deleted'] as const;
 export type ItemStatus = (typeof ITEM_STATUSES)[number];
@@ -51,4 +51,8 @@ export interface ItemObservation {
 
 export function isFrozen(item: FoodItem): boolean {
   return item.frozenAt !== null;
+}
+
+export function getHistoryStart({ today, timeZone }: Moment): Timestamp {
+  return getStartOfDay(addCalendarDays(today, -HISTORY_DAYS), timeZone);
 }

@@ -1,0 +1,52 @@
+import type { LocalDate } from '../../domain/dates';
+import {
+  getDaysLeft,
+  getItemGroup,
+  sortByUrgency,
+  URGENCY_GROUPS,
+  type ItemGroup,
+} from '../../domain/items/expiry';
+import type { FoodItem } from '../../domain/items/food-item';
+
+export type GroupedItems = Record<ItemGroup, FoodItem[]>;
+
+export type HomeRow =
+  | { type: 'title'; key: string; group: ItemGroup; itemCount: number }
+  | {
+      type: 'item';
+      key: string;
+      group: ItemGroup;
+      item: FoodItem;
+      daysLeft: number;
+      isFirst: boolean;
+      isLast: boolean;
+    };
+
+const ITEM_GROUPS: ItemGroup[] = [...URGENCY_GROUPS, 'frozen'];
+
+/** Each group is sorted by urgency. */
+export function groupItems(items: FoodItem[], today: LocalDate): GroupedItems {
+  const groupedItems: GroupedItems = { use_today: [], use_soon: [], fresh: [], frozen: [] };
+  for (const item of sortByUrgency(items, today)) groupedItems[getItemGroup(item, today)].push(item);
+  return groupedItems;
+}
+
+/** Flattens the groups that have items into the rows of one list. */
+export function createHomeRows(groupedItems: GroupedItems, today: LocalDate): HomeRow[] {
+  return ITEM_GROUPS.flatMap((group): HomeRow[] => {
+    const items = groupedItems[group];
+    if (items.length === 0) return [];
+    return [
+      { type: 'title', key: group, group, itemCount: items.length },
+      ...items.map((item, index) => ({
+        type: 'item' as const,
+        key: item.id,
+        group,
+        item,
+        daysLeft: getDaysLeft(item, today),
+        isFirst: index === 0,
+        isLast: index === items.length - 1,
+      })),
+    ];
+  });
+}

@@ -1,0 +1,37 @@
+import { useLocalSearchParams } from 'expo-router';
+import { useCallback, type ReactNode } from 'react';
+import { ActionButton } from '../../components/ActionButton';
+import { EmptyState } from '../../components/EmptyState';
+import { navigateBack } from '../../components/navigation';
+import { ScreenLayout } from '../../components/ScreenLayout';
+import type { Connection } from '../../database/database';
+import { findItem, listObservations } from '../../database/repositories/items';
+import { useQuery } from '../../store/use-query';
+import { ItemDetail } from './ItemDetail';
+
+export function ItemDetailScreen(): ReactNode {
+  const { itemId } = useLocalSearchParams<{ itemId: string }>();
+  const detail = useQuery(
+    useCallback(
+      async (connection: Connection) => ({
+        item: await findItem(connection, itemId),
+        observations: await listObservations(connection, itemId),
+      }),
+      [itemId],
+    ),
+  );
+
+  if (!detail) return <ScreenLayout />;
+  if (detail.item) return <ItemDetail item={detail.item} observations={detail.observations} />;
+  return (
+    <ScreenLayout>
+      <EmptyState
+        title="That item is no longer here"
+        message="It may have been removed with the rest of your data."
+        expression="thinking"
+      >
+        <ActionButton label="Back to your fridge" onPress={navigateBack} />
+      </EmptyState>
+    </ScreenLayout>
+  );
+}
