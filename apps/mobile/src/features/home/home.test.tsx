@@ -1,0 +1,190 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import Swipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
+import { createFoodItem } from '../../../../../dev/fixtures/records';
+import { createScan } from '../../../../../dev/fixtures/scans';
+import { DAY_MS, TEST_TIME } from '../../../../../dev/fixtures/time';
+import { injectFailure } from '../../../../../dev/testing/inject-failure';
+import {
+  advanceTime,
+  allowErrorLogs,
+  enterText,
+  flushUpdates,
+  pressControl,
+  renderApp,
+  spendTimeInBackground,
+} from '../../../../../dev/testing/render-app';
+import { clearFlags } from '../../store/flags';
+
+function renderFridge(records = {}) {
+  return renderApp({
+    foodItems: [
+      createFoodItem({ name: 'Milk', daysLeft: 6 }),
+      createFoodItem({ name: 'Tomatoes', daysLeft: 2 }),
+      createFoodItem({ name: 'Spinach', daysLeft: 1, freshnessScore: 34, reason: 'Limp leaves' }),
+    ],
+    ...records,
+  });
+}
+
+/** The names of the item rows, from top to bottom. */
+function listItemNames() {
+  return screen
+    .queryAllByRole('button', { name: /^\w+, \d+ days? left/ })
+    .map((row) => row.props.accessibilityLabel.split(',')[0]);
+}
+
+async function runRowAction(name, actionName) {
+  fireEvent(screen.getByRole('button', { name }), 'accessibilityAction', {
+    nativeEvent: { actionName },
+  });
+  await flushUpdates();
+}
+
+describe('the list', () => {
+  it('orders the items by urgency', async () => {
+    await renderFridge();
+
+    expect(listItemNames()).toEqual(['Spinach', 'Tomatoes', 'Milk']);
+  });
+
+  it('gives a row its name, days, score and reason', async () => {
+    await renderFridge();
+
+    const name = 'Spinach, 1 day left, Freshness 34 out of 100, Limp leaves';
+    expect(screen.getByRole('button', { name })).toBeOnTheScreen();
+  });
+
+  it('shows "Past estimate" at midnight when an item reaches 0 days', async () => {
+    const app = await renderFridge();
+
+    await advanceTime(app, 14 * 3_600_000);
+
+    expect(screen.getByText('Past estimate')).toBeOnTheScreen();
+  });
+
+  it('regroups the items on returning to the foreground', async () => {
+    const app = await renderFridge();
+
+    await spendTimeInBackground(app, 3 * DAY_MS);
+
+    expect(screen.getByRole('button', { name: 'Use today, 2 items' })).toBeOnTheScreen();
+  });
+
+  it('says "Past best quality" for a frozen item at 0 days', async () => {
+    await renderApp({ foodItems: [createFoodItem({ daysLeft: 0, frozenAt: TEST_TIME })] });
+
+    expect(screen.getByText('Past best quality')).toBeOnTheScreen();
+  });
+
+  it('shows one group after a tap on its counter', async () => {
+    await renderFridge();
+
+    await pressControl('Use soon, 1 item');
+
+    expect(listItemNames()).toEqual(['Tomatoes']);
+  });
+
+  it('shows the matches of a search', async () => {
+    await renderFridge();
+
+    await pressControl('Search');
+    await enterText('Search your fridge', 'TOM');
+
+    expect(listItemNames()).toEqual(['Tomatoes']);
+  });
+
+  it('says when a search finds nothing', async () => {
+    await renderFridge();
+
+    await pressControl('Search');
+    await enterText('Search your fridge', 'kiwi');
+
+    expect(screen.getByText('Nothing by that name')).toBeOnTheScreen();
+  });
+});
+
+describe('marking items', () => {
+  it.each([
+    ['right', 'Spinach marked as used'],
+    ['left', 'Spinach marked as discarded'],
+  ])('marks a row that is swiped %s', async (direction, expectedNotice) => {
+    await renderFridge();
+
+    await act(() => screen.UNSAFE_getAllByType(Swipeable)[0].props.onSwipeableOpen(direction));
+    await flushUpdates();
+
+    expect(screen.getByText(expectedNotice)).toBeOnTheScreen();
+  });
+
+  it('offers the swipes to a screen reader', async () => {
+    await renderFridge();
+
+    await runRowAction(/^Spinach,/, 'used');
+
+    expect(listItemNames()).toEqual(['Tomatoes', 'Milk']);
+  });
+
+  it('brings the item back on Undo', async () => {
+    await renderFridge();
+    await runRowAction(/^Spinach,/, 'discarded');
+
+    await pressControl('Undo');
+
+    expect(screen.getByRole('button', { name: /^Spinach,/ })).toBeOnTheScreen();
+  });
+
+  it('marks several selected items at once', async () => {
+    await renderFridge();
+    await pressControl('Select');
+    await pressControl(/^Spinach,/, 'checkbox');
+    await pressControl(/^Milk,/, 'checkbox');
+
+    await pressControl('Mark used');
+
+    expect(listItemNames()).toEqual(['Tomatoes']);
+  });
+
+  it('says that the phone is full when the write fails', async () => {
+    const app = await renderFridge();
+    allowErrorLogs();
+    injectFailure(app.services, 1);
+
+    await runRowAction(/^Spinach,/, 'used');
+
+    expect(screen.getByText(/Your phone is out of storage/)).toBeOnTheScreen();
+  });
+});
+
+describe('the header and prompts', () => {
+  it('says when the fridge was last scanned', async () => {
+    await renderFridge({ scans: [createScan({ takenAt: TEST_TIME - DAY_MS })] });
+
+    expect(screen.getByText('3 items · scanned yesterday')).toBeOnTheScreen();
+  });
+
+  it('shows the streak', async () => {
+    await renderFridge({ scans: [createScan({ takenAt: TEST_TIME - 5 * DAY_MS })] });
+
+    expect(screen.getByRole('button', { name: 'Waste-free streak, 5 days' })).toBeOnTheScreen();
+  });
+
+  it("opens Recipes from Pip's message", async () => {
+    const app = await renderFridge();
+
+    await pressControl("Cook with what's expiring");
+
+    expect(app.getUrl()).toBe('/recipes');
+  });
+
+  it('stops asking the setup questions once they are answered again', async () => {
+    const app = await renderApp();
+    await act(() => clearFlags(app.getContext()));
+
+    await pressControl('Answer them');
+    for (let stepIndex = 0; stepIndex < 4; stepIndex += 1) await pressControl('Continue');
+    await pressControl('Finish');
+
+    expect(app.getUrl()).toBe('/');
+    expect(screen.queryByText('Make Crisper yours again')).toBeNull();
+  });
+});

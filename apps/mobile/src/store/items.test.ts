@@ -1,0 +1,115 @@
+import { describe, expect, it } from 'vitest';
+import { createFoodItem } from '../../../../dev/fixtures/records';
+import { createTestContext } from '../../../../dev/testing/create-test-context';
+import { findItem } from '../database/repositories/items';
+import { freezeItem, renameItem, resolveItems, setDaysLeft, thawItem } from './items';
+import { undoNotice } from './notices';
+
+async function createContextWithItem(overrides) {
+  const item = createFoodItem(overrides);
+  const context = await createTestContext({ foodItems: [item] });
+  const loadItem = () => context.database.read((connection) => findItem(connection, item.id));
+  return { context, item, loadItem };
+}
+
+describe('resolveItems', () => {
+  it.each(['used', 'discarded', 'deleted'])('restores a %s item on Undo', async (status) => {
+    const { context, item } = await createContextWithItem();
+    await resolveItems(context, [item.id], status);
+
+    await undoNotice(context);
+
+    expect(context.store.getState().activeItems).toEqual([item]);
+  });
+
+  it('keeps the first outcome when an item is marked twice', async () => {
+    const { context, item, loadItem } = await createContextWithItem();
+
+    await Promise.all([
+      resolveItems(context, [item.id], 'used'),
+      resolveItems(context, [item.id], 'discarded'),
+    ]);
+
+    expect((await loadItem()).status).toBe('used');
+  });
+
+  it('keeps the identity of the other items', async () => {
+    const foodItems = [createFoodItem({ name: 'Milk' }), createFoodItem({ name: 'Eggs' })];
+    const context = await createTestContext({ foodItems });
+    const [milk, eggs] = context.store.getState().activeItems;
+
+    await resolveItems(context, [milk.id], 'used');
+
+    expect(context.store.getState().activeItems[0]).toBe(eggs);
+  });
+});
+
+describe('setDaysLeft', () => {
+  it("counts from today and marks the date as the user's", async () => {
+    const { context, item, loadItem } = await createContextWithItem();
+    context.services.clock.advanceDays(2);
+
+    await setDaysLeft(context, item.id, 10);
+
+    expect(await loadItem()).toMatchObject({ estimatedExpiry: '2027-01-22', userEdited: true });
+  });
+});
+
+describe('renameItem', () => {
+  it('takes the key and the category of the new name', async () => {
+    const { context, item, loadItem } = await createContextWithItem({ name: 'Cheddar' });
+
+    await renameItem(context, item, 'Zucchini');
+
+    expect(await loadItem()).toMatchObject({ normalizedName: 'courgette', category: 'produce' });
+  });
+});
+
+describe('freezeItem', () => {
+  it("uses the catalog's freezer duration", async () => {
+    const { context, item, loadItem } = await createContextWithItem({ name: 'Butter' });
+
+    await freezeItem(context, item.id);
+
+    expect((await loadItem()).estimatedExpiry).toBe('2027-10-07');
+  });
+
+  it('uses 90 days for a food outside the catalog', async () => {
+    const { context, item, loadItem } = await createContextWithItem({ name: 'Zhoug' });
+
+    await freezeItem(context, item.id);
+
+    expect((await loadItem()).estimatedExpiry).toBe('2027-04-10');
+  });
+
+  it.each([
+    ['after its expiry date', { name: 'Butter', daysLeft: -1 }],
+    ['that USDA advises against freezing', { name: 'Lettuce' }],
+  ])('leaves an item %s', async (_, overrides) => {
+    const { context, item, loadItem } = await createContextWithItem(overrides);
+
+    await freezeItem(context, item.id);
+
+    expect(await loadItem()).toEqual(item);
+  });
+
+  it('restores the fridge date on Undo, after a double tap too', async () => {
+    const { context, item, loadItem } = await createContextWithItem({ name: 'Butter' });
+    await Promise.all([freezeItem(context, item.id), freezeItem(context, item.id)]);
+
+    await undoNotice(context);
+
+    expect(await loadItem()).toEqual(item);
+  });
+});
+
+describe('thawItem', () => {
+  it('returns the item to the fridge with the given days', async () => {
+    const { context, item, loadItem } = await createContextWithItem({ name: 'Butter' });
+    await freezeItem(context, item.id);
+
+    await thawItem(context, item.id, 1);
+
+    expect(await loadItem()).toMatchObject({ frozenAt: null, estimatedExpiry: '2027-01-11' });
+  });
+});
