@@ -1,5 +1,6 @@
 import { Tabs } from 'expo-router/js-tabs';
 import type { ReactNode } from 'react';
+import { CookingBar } from '../features/cooking/CookingBar';
 import { TabBar } from './TabBar';
 
 export function TabsLayout(): ReactNode {
@@ -7,11 +8,13 @@ export function TabsLayout(): ReactNode {
     <Tabs
       screenOptions={{ headerShown: false }}
       tabBar={({ state, navigation }) => (
-        <TabBar
+<>
+<CookingBar />
+<TabBar
           selectedRouteName={state.routes[state.index]?.name}
           onSelect={(routeName) => navigation.navigate(routeName)}
-        />
-      )}
+/></>
+)}
     />
   );
 }

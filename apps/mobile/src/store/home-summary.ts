@@ -1,7 +1,7 @@
 import type { Connection } from '../database/database';
 import { findLastConfirmedScan } from '../database/repositories/scans';
 import { toLocalDate, type LocalDate, type Moment } from '../domain/dates';
-import { loadStreakDays } from './progress/load-progress';
+import { loadStreakDays } from './progress/queries';
 
 /** What Home shows besides the working set. */
 export interface HomeSummary {

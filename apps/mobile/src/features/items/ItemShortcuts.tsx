@@ -11,7 +11,7 @@ import { ThemedText } from '../../components/ThemedText';
 import { Touchable } from '../../components/Touchable';
 import { isFrozen, type FoodItem } from '../../domain/items/food-item';
 import { canFreeze } from '../../domain/items/freezer';
-import { addGroceryEntries } from '../../store/grocery/entries';
+import { addGroceryEntries } from '../../store/grocery/add-entries';
 import { useAction, useAppState } from '../../store/hooks';
 import { freezeItem } from '../../store/items';
 import { createStylesHook, useColors, useIsStacked } from '../../theme/hooks';
