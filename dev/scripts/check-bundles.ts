@@ -34,7 +34,8 @@ function checkPlatform(platform: string, { bundle, assets }: PlatformMetadata): 
     .filter((source) => /^\/(dev|e2e)\//.test(source))
     .map((source) => `contains ${source}`);
   if (!sources.includes('/apps/mobile/index.ts')) problems.push('has unrecognised source paths');
-  if (bytecodeMb > MAX_BYTECODE_MB) problems.push(`has more than ${MAX_BYTECODE_MB} MB of bytecode`);
+  if (bytecodeMb > MAX_BYTECODE_MB)
+    problems.push(`has more than ${MAX_BYTECODE_MB} MB of bytecode`);
   if (totalMb > MAX_TOTAL_MB) problems.push(`is larger than ${MAX_TOTAL_MB} MB`);
   return problems.map((problem) => `The ${platform} export ${problem}.`);
 }
@@ -42,7 +43,9 @@ function checkPlatform(platform: string, { bundle, assets }: PlatformMetadata): 
 execFileSync('npm', ['run', 'export', '--workspace', '@crisper/mobile', '--', '--source-maps'], {
   stdio: ['ignore', 'ignore', 'inherit'],
 });
-const { fileMetadata } = readJson<{ fileMetadata: Record<string, PlatformMetadata> }>('metadata.json');
+const { fileMetadata } = readJson<{ fileMetadata: Record<string, PlatformMetadata> }>(
+  'metadata.json',
+);
 for (const problem of Object.entries(fileMetadata).flatMap((entry) => checkPlatform(...entry))) {
   console.error(problem);
   process.exitCode = 1;

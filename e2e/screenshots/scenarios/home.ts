@@ -94,7 +94,9 @@ export const captureItemDetail: Scenario = async (page, capture) => {
 };
 
 export const captureDatabaseError: Scenario = async (page, capture) => {
-  await page.evaluate(() => devControls.context.database.read((connection) => connection.run('PRAGMA user_version = 99')));
+  await page.evaluate(() =>
+    devControls.context.database.read((connection) => connection.run('PRAGMA user_version = 99')),
+  );
   await page.reload();
   await waitForText(page, "Crisper can't open your records");
   await capture('database-error');

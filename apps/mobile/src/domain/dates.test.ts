@@ -1,6 +1,12 @@
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
-import { addCalendarDays, countDaysBetween, getStartOfDay, toLocalDate, toTimestamp } from './dates';
+import {
+  addCalendarDays,
+  countDaysBetween,
+  getStartOfDay,
+  toLocalDate,
+  toTimestamp,
+} from './dates';
 
 const TIME_ZONES = [
   'America/Los_Angeles',

@@ -8,13 +8,14 @@ export function TabsLayout(): ReactNode {
     <Tabs
       screenOptions={{ headerShown: false }}
       tabBar={({ state, navigation }) => (
-<>
-<CookingBar />
-<TabBar
-          selectedRouteName={state.routes[state.index]?.name}
-          onSelect={(routeName) => navigation.navigate(routeName)}
-/></>
-)}
+        <>
+          <CookingBar />
+          <TabBar
+            selectedRouteName={state.routes[state.index]?.name}
+            onSelect={(routeName) => navigation.navigate(routeName)}
+          />
+        </>
+      )}
     />
   );
 }

@@ -13,7 +13,11 @@ async function createContextWithFiles(records, paths) {
 }
 
 function createUsedItem(photoCropPath, dayCount) {
-  return createFoodItem({ photoCropPath, status: 'used', resolvedAt: TEST_TIME - dayCount * DAY_MS });
+  return createFoodItem({
+    photoCropPath,
+    status: 'used',
+    resolvedAt: TEST_TIME - dayCount * DAY_MS,
+  });
 }
 
 it('deletes a crop once its item has been resolved for more than 30 days', async () => {

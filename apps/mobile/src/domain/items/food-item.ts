@@ -1,5 +1,11 @@
 import type { FoodCategory, StorageArea } from '@crisper/shared';
-import { addCalendarDays, getStartOfDay, type LocalDate, type Moment, type Timestamp } from '../dates';
+import {
+  addCalendarDays,
+  getStartOfDay,
+  type LocalDate,
+  type Moment,
+  type Timestamp,
+} from '../dates';
 
 export const ITEM_STATUSES = ['active', 'used', 'discarded', 'deleted'] as const;
 export type ItemStatus = (typeof ITEM_STATUSES)[number];

@@ -37,7 +37,11 @@ export function PipCard({ message, expression, action }: PipAdvice): ReactNode {
           <ThemedText variant="secondaryStrong" tone="primary">
             {label}
           </ThemedText>
-          <ChevronRight size={sizes.smallIcon} color={colors.tones.primary.text} strokeWidth={2.5} />
+          <ChevronRight
+            size={sizes.smallIcon}
+            color={colors.tones.primary.text}
+            strokeWidth={2.5}
+          />
         </Touchable>
       </View>
     </View>

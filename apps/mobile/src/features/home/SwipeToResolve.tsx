@@ -25,7 +25,10 @@ function SwipeHint({ label, icon: Icon, tone, isAtEnd }: SwipeHintProps): ReactN
   const styles = useStyles();
   const { container, text } = useColors().tones[tone];
   return (
-    <View aria-hidden style={[styles.hint, isAtEnd && styles.endHint, { backgroundColor: container }]}>
+    <View
+      aria-hidden
+      style={[styles.hint, isAtEnd && styles.endHint, { backgroundColor: container }]}
+    >
       <Icon size={sizes.icon} color={text} />
       <ThemedText variant="secondaryStrong" tone={tone}>
         {label}

@@ -49,7 +49,11 @@ export function UnconfirmedScanCard({ scan }: { scan: Scan }): ReactNode {
         />
         <View style={styles.texts}>
           <ThemedText variant="bodyStrong">{title}</ThemedText>
-          <ThemedText variant="secondary" tone={hasError ? 'use_soon' : 'neutral'} aria-live="polite">
+          <ThemedText
+            variant="secondary"
+            tone={hasError ? 'use_soon' : 'neutral'}
+            aria-live="polite"
+          >
             {describeStatus(scan, isAnalysing)}
           </ThemedText>
         </View>

@@ -27,7 +27,8 @@ const ITEM_GROUPS: ItemGroup[] = [...URGENCY_GROUPS, 'frozen'];
 /** Each group is sorted by urgency. */
 export function groupItems(items: FoodItem[], today: LocalDate): GroupedItems {
   const groupedItems: GroupedItems = { use_today: [], use_soon: [], fresh: [], frozen: [] };
-  for (const item of sortByUrgency(items, today)) groupedItems[getItemGroup(item, today)].push(item);
+  for (const item of sortByUrgency(items, today))
+    groupedItems[getItemGroup(item, today)].push(item);
   return groupedItems;
 }
 

@@ -60,7 +60,9 @@ export function ItemDetail({ item, observations }: ItemDetailProps): ReactNode {
           <View style={[layoutStyles.column, styles.content]}>
             <ItemFacts item={item} tone={tone} />
             {isActive && <ItemShortcuts item={item} onOpenSheet={setOpenSheet} />}
-            {observations.length > 0 && <ScoreHistoryCard observations={observations} tone={tone} />}
+            {observations.length > 0 && (
+              <ScoreHistoryCard observations={observations} tone={tone} />
+            )}
             <Footnote>
               {`This is ${item.freshnessScore === null ? 'an' : 'an AI'} estimate. It doesn't replace your own judgement about food safety.`}
             </Footnote>
@@ -72,7 +74,11 @@ export function ItemDetail({ item, observations }: ItemDetailProps): ReactNode {
       <View style={[styles.topButtons, { top: insets.top + spacing.md }]}>
         <RoundButton label="Back" icon={ChevronLeft} onPress={navigateBack} />
         {isActive && (
-          <RoundButton label="Rename or delete" icon={Ellipsis} onPress={() => setOpenSheet('edit_item')} />
+          <RoundButton
+            label="Rename or delete"
+            icon={Ellipsis}
+            onPress={() => setOpenSheet('edit_item')}
+          />
         )}
       </View>
       {openSheet === 'edit_item' && <EditItemSheet item={item} onClose={closeSheet} />}
