@@ -1,6 +1,1 @@
-import { Redirect } from 'expo-router';
-import type { ReactNode } from 'react';
-
-export default function UnknownLinkRedirect(): ReactNode {
-  return <Redirect href="/" />;
-}
+export { UnknownLinkRedirect as default } from '../src/root/UnknownLinkRedirect';

@@ -2,6 +2,7 @@ import { hide as hideSplashScreen } from 'expo-splash-screen';
 import { useCallback, useEffect, useState } from 'react';
 import { AppState } from 'react-native';
 import type { Services } from '../services/services';
+import { startDeviceSync } from '../store/alerts/device-sync';
 import type { AppContext } from '../store/app-context';
 import { refreshState } from '../store/commit';
 import { createAppContext } from '../store/create-app-context';
@@ -14,11 +15,15 @@ interface StartupOutcome {
 
 function startSubscribers(context: AppContext): () => void {
   const stopWatchingDays = watchDayChanges(context);
+  const deviceSync = startDeviceSync(context);
   const foregroundSubscription = AppState.addEventListener('change', (status) => {
-    if (status === 'active') refreshState(context);
+    if (status !== 'active') return;
+    deviceSync.invalidateAlerts();
+    refreshState(context);
   });
   return () => {
     stopWatchingDays();
+    deviceSync.stop();
     foregroundSubscription.remove();
   };
 }

@@ -1,3 +1,12 @@
+CREATE TABLE `alert_schedules` (
+	`item_id` text PRIMARY KEY NOT NULL,
+	`notification_id` text,
+	`alert_date` text NOT NULL,
+	`fire_at` integer NOT NULL,
+	`announced_expiry` text NOT NULL,
+	FOREIGN KEY (`item_id`) REFERENCES `food_items`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
 CREATE TABLE `cooking_sessions` (
 	`id` text PRIMARY KEY NOT NULL,
 	`recipe_id` text NOT NULL,

@@ -1,10 +1,12 @@
-import type { ComponentType } from 'react';
+import type { ComponentType, ReactNode } from 'react';
 
 export interface TimePickerProps {
   /** "HH:mm". */
   time: string;
   onConfirm(time: string): void;
   onCancel(): void;
+  /** For a picker with no dialog of its own: shows `control` in a sheet that can confirm. */
+  renderSheet(control: ReactNode, selectedTime: string): ReactNode;
 }
 
 /** Asks for a time of day while it is mounted. */

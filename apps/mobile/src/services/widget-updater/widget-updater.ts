@@ -1,7 +1,7 @@
-import type { FoodItem } from '../../domain/items/food-item';
-
-export type WidgetSnapshot = Pick<FoodItem, 'id' | 'name' | 'estimatedExpiry' | 'freshnessScore'>[];
+import type { Moment } from '../../domain/dates';
+import type { WidgetSnapshot } from '../../domain/widget/widget-snapshot';
 
 export interface WidgetUpdater {
-  updateWidget(snapshot: WidgetSnapshot): Promise<void>;
+  /** Replaces all that the widget stores. The widget then counts the days down without the app. */
+  updateWidget(snapshot: WidgetSnapshot, moment: Moment): Promise<void>;
 }

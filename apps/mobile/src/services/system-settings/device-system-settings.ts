@@ -1,0 +1,19 @@
+import Constants from 'expo-constants';
+import { ActivityAction, startActivityAsync } from 'expo-intent-launcher';
+import { openSettings } from 'expo-linking';
+import { Platform } from 'react-native';
+import type { SystemSettings } from './system-settings';
+
+const ANDROID_12_API_LEVEL = 31;
+
+export function createSystemSettings(): SystemSettings {
+  return {
+    openAppSettings: openSettings,
+    hasExactAlarmSetting: Platform.OS === 'android' && Platform.Version >= ANDROID_12_API_LEVEL,
+    async openExactAlarmSettings() {
+      await startActivityAsync(ActivityAction.REQUEST_SCHEDULE_EXACT_ALARM, {
+        data: `package:${Constants.expoConfig?.android?.package}`,
+      });
+    },
+  };
+}
