@@ -35,11 +35,13 @@ CREATE TABLE `grocery_entries` (
 CREATE UNIQUE INDEX `grocery_entries_by_name` ON `grocery_entries` (`normalized_name`);--> statement-breakpoint
 CREATE TABLE `purchases` (
 	`id` text PRIMARY KEY NOT NULL,
+	`name` text NOT NULL,
 	`normalized_name` text NOT NULL,
 	`purchased_at` integer NOT NULL
 );
 --> statement-breakpoint
 CREATE INDEX `purchases_by_name` ON `purchases` (`normalized_name`,`purchased_at`);--> statement-breakpoint
+CREATE INDEX `purchases_by_time` ON `purchases` (`purchased_at`);--> statement-breakpoint
 CREATE TABLE `staples` (
 	`normalized_name` text PRIMARY KEY NOT NULL,
 	`times_seen` integer NOT NULL,

@@ -1,4 +1,4 @@
-import { and, eq, inArray, sql } from 'drizzle-orm/sql';
+import { and, desc, eq, inArray, sql } from 'drizzle-orm/sql';
 import type { Timestamp } from '../../domain/dates';
 import type { Connection } from '../database';
 import { purchases } from '../schema';
@@ -20,6 +20,19 @@ export async function deletePurchase(
     .where(
       and(eq(purchases.normalizedName, normalizedName), eq(purchases.purchasedAt, purchasedAt)),
     );
+}
+
+/** Newest first, with repeats. */
+export async function listCheckedOffNames(
+  connection: Connection,
+  limit: number,
+): Promise<string[]> {
+  const rows = await connection
+    .select({ name: purchases.name })
+    .from(purchases)
+    .orderBy(desc(purchases.purchasedAt))
+    .limit(limit);
+  return rows.map((row) => row.name);
 }
 
 /** When each name was last checked off the grocery list. A name that never was has no key. */

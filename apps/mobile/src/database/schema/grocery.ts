@@ -28,8 +28,12 @@ export const purchases = sqliteTable(
   'purchases',
   {
     id: text().primaryKey(),
+    name: text().notNull(),
     normalizedName: text().notNull(),
     purchasedAt: integer().notNull(),
   },
-  (table) => [index('purchases_by_name').on(table.normalizedName, table.purchasedAt)],
+  (table) => [
+    index('purchases_by_name').on(table.normalizedName, table.purchasedAt),
+    index('purchases_by_time').on(table.purchasedAt),
+  ],
 );

@@ -1,8 +1,12 @@
-import { normalizeFoodName } from '@crisper/shared';
+import { MAX_FOOD_NAME_LENGTH, normalizeFoodName } from '@crisper/shared';
+import * as z from 'zod';
 import type { Timestamp } from '../dates';
+import { nameInputSchema } from '../items/item-input';
+
+export const MAX_QUANTITY_LENGTH = 40;
 
 export const GROCERY_SOURCES = ['manual', 'staple', 'replace', 'predicted'] as const;
-export type GrocerySource = (typeof GROCERY_SOURCES)[number];
+type GrocerySource = (typeof GROCERY_SOURCES)[number];
 
 /** There is no `suggested` state: suggestions are computed, so that Undo restores them. */
 export const GROCERY_STATES = ['to_buy', 'bought', 'dismissed'] as const;
@@ -27,12 +31,23 @@ export interface GroceryInput {
   source?: GrocerySource;
 }
 
+/** An entry as the user types it. */
+export const entryFormSchema = z.object({
+  name: nameInputSchema,
+  quantity: z
+    .string()
+    .trim()
+    .max(MAX_QUANTITY_LENGTH, `Use ${MAX_QUANTITY_LENGTH} characters or fewer.`),
+});
+
+/** Cuts text that exceeds the form's limits, as a recipe's can, so that the entry stays editable. */
 export function createEntry(id: string, input: GroceryInput, now: Timestamp): GroceryEntry {
+  const name = input.name.trim().slice(0, MAX_FOOD_NAME_LENGTH);
   return {
     id,
-    name: input.name.trim(),
-    normalizedName: normalizeFoodName(input.name),
-    quantity: input.quantity?.trim() || null,
+    name,
+    normalizedName: normalizeFoodName(name),
+    quantity: input.quantity?.trim().slice(0, MAX_QUANTITY_LENGTH) || null,
     source: input.source ?? 'manual',
     state: 'to_buy',
     createdAt: now,

@@ -10,65 +10,105 @@ import {
   type GroceryEntry,
   type GroceryInput,
 } from '../../domain/grocery/grocery-entry';
+import { formatEntry } from '../../domain/grocery/grocery-list';
+import {
+  blocksSuggestion,
+  DISMISSAL_DAYS,
+  type Suggestion,
+} from '../../domain/grocery/suggestions';
 import { capitalize, formatCount } from '../../domain/wording';
 import type { AppContext } from '../app-context';
 import { commit } from '../commit';
 import { showNotice } from '../notices';
 
-interface Addition {
+interface Change {
   entry: GroceryEntry;
-  /** The bought or dismissed entry of the same name. */
-  replacedEntry: GroceryEntry | undefined;
+  /** The entry of the same name that `entry` replaced. */
+  previousEntry: GroceryEntry | undefined;
 }
 
-/** Returns undefined, and changes nothing, when the name is already in To buy. */
-async function addEntry(
+async function revertChanges(connection: Connection, changes: Change[]): Promise<void> {
+  const entryIds = changes.map(({ entry }) => entry.id);
+  const previousEntries = changes.flatMap(({ previousEntry }) => previousEntry ?? []);
+  await deleteEntries(connection, entryIds);
+  await restoreEntries(connection, previousEntries);
+}
+
+function offerUndo(context: AppContext, message: string, changes: Change[]): void {
+  showNotice(context, {
+    message,
+    undo: () => commit(context, (connection) => revertChanges(connection, changes)),
+  });
+}
+
+/** Adds each name that is not in To buy yet. */
+async function addMissingEntries(
   connection: Connection,
-  entry: GroceryEntry,
-): Promise<Addition | undefined> {
-  const replacedEntry = await findEntryByName(connection, entry.normalizedName);
-  if (replacedEntry?.state === 'to_buy') return undefined;
-  await saveEntry(connection, entry);
-  return { entry, replacedEntry };
+  entries: GroceryEntry[],
+): Promise<Change[]> {
+  const changes: Change[] = [];
+  for (const entry of entries) {
+    const previousEntry = await findEntryByName(connection, entry.normalizedName);
+    if (previousEntry?.state === 'to_buy') continue;
+    await saveEntry(connection, entry);
+    changes.push({ entry, previousEntry });
+  }
+  return changes;
 }
 
-async function revertAdditions(connection: Connection, additions: Addition[]): Promise<void> {
-  await deleteEntries(
-    connection,
-    additions.map(({ entry }) => entry.id),
-  );
-  await restoreEntries(
-    connection,
-    additions.flatMap(({ replacedEntry }) => replacedEntry ?? []),
-  );
+function announceAdditions(context: AppContext, changes: Change[]): void {
+  const [firstChange] = changes;
+  if (!firstChange) return showNotice(context, { message: 'Already on your grocery list' });
+  const subject =
+    changes.length === 1 ? capitalize(firstChange.entry.name) : formatCount(changes.length, 'item');
+  offerUndo(context, `${subject} added to your grocery list`, changes);
 }
 
-/** Adds from another screen, and offers Undo. An entry that is already in To buy stays as it is. */
+/** Adds items, ingredients or suggestions. An entry that is already in To buy stays as it is. */
 export async function addGroceryEntries(
   context: AppContext,
   inputs: GroceryInput[],
 ): Promise<void> {
-  const additions = await commit(context, async (connection, { now }) => {
-    const results: Addition[] = [];
-    for (const input of inputs) {
-      const entry = createEntry(context.services.createId(), input, now);
-      const addition = await addEntry(connection, entry);
-      if (addition) results.push(addition);
+  const changes = await commit(context, (connection, { now }) => {
+    const entries = inputs.map((input) => createEntry(context.services.createId(), input, now));
+    return addMissingEntries(connection, entries);
+  });
+  announceAdditions(context, changes);
+}
+
+/** Adds by hand. A quantity replaces that of an entry which is already in To buy. */
+export async function addTypedEntry(context: AppContext, input: GroceryInput): Promise<void> {
+  const changes = await commit(context, async (connection, { now }) => {
+    const typedEntry = createEntry(context.services.createId(), input, now);
+    const previousEntry = await findEntryByName(connection, typedEntry.normalizedName);
+    if (previousEntry?.state !== 'to_buy' || !typedEntry.quantity) {
+      return addMissingEntries(connection, [typedEntry]);
     }
-    return results;
+    const entry = { ...previousEntry, quantity: typedEntry.quantity };
+    await saveEntry(connection, entry);
+    return [{ entry, previousEntry }];
   });
 
-  const [firstAddition] = additions;
-  if (!firstAddition) {
-    showNotice(context, { message: 'Already on your grocery list' });
-    return;
-  }
-  const subject =
-    additions.length === 1
-      ? capitalize(firstAddition.entry.name)
-      : formatCount(additions.length, 'item');
-  showNotice(context, {
-    message: `${subject} added to your grocery list`,
-    undo: () => commit(context, (connection) => revertAdditions(connection, additions)),
+  const update = changes.find(({ previousEntry }) => previousEntry?.state === 'to_buy');
+  if (update) offerUndo(context, `Updated to ${formatEntry(update.entry)}`, changes);
+  else announceAdditions(context, changes);
+}
+
+export async function dismissSuggestion(
+  context: AppContext,
+  suggestion: Suggestion,
+): Promise<void> {
+  const change = await commit(context, async (connection, moment) => {
+    const previousEntry = await findEntryByName(connection, suggestion.normalizedName);
+    if (previousEntry && blocksSuggestion(previousEntry, moment)) return undefined;
+    const entry: GroceryEntry = {
+      ...createEntry(context.services.createId(), suggestion, moment.now),
+      state: 'dismissed',
+      dismissedAt: moment.now,
+    };
+    await saveEntry(connection, entry);
+    return { entry, previousEntry };
   });
+  if (!change) return;
+  offerUndo(context, `${capitalize(suggestion.name)} hidden for ${DISMISSAL_DAYS} days`, [change]);
 }

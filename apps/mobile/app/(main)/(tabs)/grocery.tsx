@@ -1,0 +1,1 @@
+export { GroceryScreen as default } from '../../../src/features/grocery/GroceryScreen';

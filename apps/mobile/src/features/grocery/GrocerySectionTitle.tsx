@@ -1,0 +1,47 @@
+import type { ReactNode } from 'react';
+import { ActionButton } from '../../components/ActionButton';
+import { SectionTitle } from '../../components/SectionTitle';
+import type { GroceryList } from '../../domain/grocery/grocery-list';
+import { addGroceryEntries } from '../../store/grocery/add-entries';
+import { clearBought } from '../../store/grocery/entries';
+import { useAction } from '../../store/hooks';
+import type { SectionName } from './grocery-rows';
+
+const SECTION_TITLES: Record<SectionName, string> = {
+  toBuy: 'To buy',
+  suggested: 'Suggested',
+  bought: 'Bought',
+};
+
+interface GrocerySectionTitleProps {
+  section: SectionName;
+  list: GroceryList;
+}
+
+export function GrocerySectionTitle({ section, list }: GrocerySectionTitleProps): ReactNode {
+  const accept = useAction(addGroceryEntries);
+  const clear = useAction(clearBought);
+  const rowCount = list[section].length;
+  return (
+    <SectionTitle title={SECTION_TITLES[section]} count={rowCount || undefined}>
+      {section === 'suggested' && rowCount > 1 && (
+        <ActionButton
+          label="Add all"
+          accessibilityLabel="Add all suggestions"
+          variant="text"
+          isSmall
+          onPress={() => accept(list.suggested)}
+        />
+      )}
+      {section === 'bought' && (
+        <ActionButton
+          label="Clear"
+          accessibilityLabel="Clear bought items"
+          variant="text"
+          isSmall
+          onPress={() => clear(list.bought)}
+        />
+      )}
+    </SectionTitle>
+  );
+}
