@@ -1,7 +1,8 @@
 import { eq } from 'drizzle-orm/sql';
 import type { CookingSession } from '../../domain/cooking/session';
+import type { FoodItem } from '../../domain/items/food-item';
 import type { Connection } from '../database';
-import { cookingSessions } from '../schema';
+import { cookingSessions, foodItems } from '../schema';
 
 export function findCookingSession(connection: Connection): Promise<CookingSession | undefined> {
   return connection.select().from(cookingSessions).get();
@@ -26,4 +27,13 @@ export async function deleteCookingSession(
     .where(eq(cookingSessions.id, sessionId))
     .returning();
   return session;
+}
+
+export async function insertLeftovers(connection: Connection, item: FoodItem): Promise<void> {
+  await connection.insert(foodItems).values(item);
+}
+
+/** Removes the row itself, so that an undone Finish leaves nothing in History. */
+export async function deleteLeftovers(connection: Connection, itemId: string): Promise<void> {
+  await connection.delete(foodItems).where(eq(foodItems.id, itemId));
 }

@@ -1,3 +1,4 @@
+import { findDuration } from '@crisper/shared';
 import { formatCount } from '../wording';
 
 function splitSeconds(totalSeconds: number): Record<'hour' | 'minute' | 'second', number> {
@@ -21,4 +22,10 @@ export function describeDuration(totalSeconds: number): string {
     .filter(([, count]) => count > 0)
     .map(([unit, count]) => formatCount(count, unit))
     .join(' ');
+}
+
+/** Returns `stepText` from the sentence that has the duration, which says what is being timed. */
+export function findTimedSentence(stepText: string): string {
+  const sentenceEndIndex = stepText.lastIndexOf('. ', findDuration(stepText)?.startIndex ?? 0);
+  return sentenceEndIndex === -1 ? stepText : stepText.slice(sentenceEndIndex + 1).trim();
 }

@@ -20,9 +20,7 @@ import { useCountdown } from './use-countdown';
 
 function CountdownTag({ timer }: { timer: CookingTimer }): ReactNode {
   const { status, text } = useCountdown(timer);
-  return (
-    <Tag label={status === 'finished' ? "Time's up" : text} {...TIMER_STATUS_STYLES[status]} />
-  );
+  return <Tag label={text} {...TIMER_STATUS_STYLES[status]} />;
 }
 
 /** Leads back to the recipe being cooked. It stays mounted behind every screen after onboarding. */

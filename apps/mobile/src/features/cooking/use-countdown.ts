@@ -9,11 +9,11 @@ import { useAppContext } from '../../store/hooks';
 
 export type TimerStatus = CookingTimer['state'] | 'finished';
 
-interface Countdown {
+export interface Countdown {
   status: TimerStatus;
   /** The share of the duration that remains, from 0 to 1. */
   fraction: number;
-  /** "4:05". */
+  /** "4:05", or "Time's up". */
   text: string;
   /** What a screen reader says in place of `text`. */
   description: string;
@@ -63,7 +63,7 @@ export function useCountdown(timer: CookingTimer): Countdown {
   return {
     status: seconds === 0 ? 'finished' : timer.state,
     fraction: Math.min(1, (seconds * SECOND_MS) / timer.durationMs),
-    text: formatCountdown(seconds),
+    text: seconds === 0 ? "Time's up" : formatCountdown(seconds),
     description: seconds === 0 ? "time's up" : `${describeDuration(seconds)} left`,
   };
 }

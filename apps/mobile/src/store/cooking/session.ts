@@ -15,7 +15,7 @@ import type { Timestamp } from '../../domain/dates';
 import type { Recipe } from '../../domain/recipes/recipe';
 import type { AppContext } from '../app-context';
 import { commit } from '../commit';
-import { showNotice } from '../notices';
+import { dismissNotice, showNotice } from '../notices';
 
 export async function loadCookingSession(connection: Connection): Promise<CookingSession | null> {
   return (await findCookingSession(connection)) ?? null;
@@ -46,6 +46,8 @@ export async function startCooking(
     return undefined;
   });
   if (stoppedSession) offerToResume(context, stoppedSession);
+  // An earlier Undo could put another session in the place of this one.
+  else dismissNotice(context);
 }
 
 /** Ends the session without marking any item, and offers Undo. */

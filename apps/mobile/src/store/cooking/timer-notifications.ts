@@ -1,9 +1,11 @@
 import { Mutex } from 'async-mutex';
 import { findCookingSession } from '../../database/repositories/cooking';
 import type { CookingSession } from '../../domain/cooking/session';
+import { findTimedSentence } from '../../domain/cooking/timer-text';
 import type { PendingNotification } from '../../services/notifier/notifier';
 import type { AppContext } from '../app-context';
-import { subscribeToRevisions } from '../commit';
+import { refreshState, subscribeToRevisions } from '../commit';
+import { setFlag } from '../flags';
 import { showNotice } from '../notices';
 
 function planNotifications({ id, title, steps, timers }: CookingSession): PendingNotification[] {
@@ -15,7 +17,7 @@ function planNotifications({ id, title, steps, timers }: CookingSession): Pendin
       fireAt: deadline,
       payload: {
         title: `Time's up for step ${stepIndex + 1}`,
-        body: `${title}: ${steps[stepIndex]?.text}`,
+        body: `${title}: ${findTimedSentence(steps[stepIndex]?.text ?? '')}`,
         subject: { kind: 'timer' },
       },
     }));
@@ -59,4 +61,11 @@ export function watchTimerNotifications(context: AppContext): () => void {
 
   queueRun();
   return subscribeToRevisions(context, queueRun);
+}
+
+/** Opens "Alarms & reminders". The revision on return schedules every notification again. */
+export async function acceptExactAlarmOffer(context: AppContext): Promise<void> {
+  await setFlag(context, 'exact_alarms_offered');
+  await context.services.systemSettings.openExactAlarmSettings();
+  refreshState(context);
 }
