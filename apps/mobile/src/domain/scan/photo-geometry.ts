@@ -1,4 +1,4 @@
-import type { BoundingBox, DetectedItem } from '@crisper/shared';
+import { MAX_PHOTO_EDGE_PIXELS, type BoundingBox, type DetectedItem } from '@crisper/shared';
 
 export interface Size {
   width: number;
@@ -21,6 +21,15 @@ const CROP_PADDING_FACTOR = 1.12;
 const MIN_CROP_EDGE_PIXELS = 200;
 /** A tall carton or a long cucumber is cut off at its ends before its neighbours fill the crop. */
 const MAX_CROP_TO_SHORT_SIDE_RATIO = 2;
+
+/** Reduces `photo` to the upload limit on its long edge, and never enlarges it. */
+export function getUploadSize({ width, height }: Size): Size {
+  const scale = Math.min(1, MAX_PHOTO_EDGE_PIXELS / Math.max(width, height));
+  return {
+    width: Math.max(1, Math.round(width * scale)),
+    height: Math.max(1, Math.round(height * scale)),
+  };
+}
 
 /** Undefined when the model gave no box, or did not say which of several photos it is on. */
 export function locateDetection(

@@ -1,0 +1,174 @@
+import { normalizeFoodName } from '@crisper/shared';
+import { toLocalDate, type LocalDate, type Moment, type Timestamp } from '../dates';
+import { getDaysLeft, sortByUrgency } from '../items/expiry';
+import { isFrozen, type FoodItem } from '../items/food-item';
+import { getEstimate, getRescannedExpiry, type Estimate } from './estimate';
+import { matchItems, type Sighting } from './match-items';
+import type { ReviewItem, Scan, UnseenDecision } from './scan';
+
+export interface ReviewMatch {
+  /** The stored item that has the same name. */
+  item: FoodItem;
+  isSame: boolean;
+  isPastEstimate: boolean;
+}
+
+export interface ReviewRow {
+  reviewItem: ReviewItem;
+  estimate: Estimate;
+  match: ReviewMatch | undefined;
+  /** The item as confirming would store it. */
+  result: FoodItem;
+  /** Whether the estimate is earlier than a date that the user set on the matched item. */
+  offersEstimate: boolean;
+}
+
+export interface UnseenRow {
+  item: FoodItem;
+  decision: UnseenDecision;
+}
+
+/** What Scan Review shows, and exactly what confirming applies. */
+export interface ScanReview {
+  scan: Scan;
+  rows: ReviewRow[];
+  unseenRows: UnseenRow[];
+}
+
+interface Inventory {
+  /** The active items, and those that were resolved after the photos were taken. */
+  items: FoodItem[];
+  /** When each normalized name was last checked off the grocery list. */
+  checkOffTimes: ReadonlyMap<string, Timestamp>;
+}
+
+export function isInFridge(item: FoodItem): boolean {
+  return item.status === 'active' && !isFrozen(item);
+}
+
+function createItem({ reviewItem, estimate, scan }: Sighting, scanDate: LocalDate): FoodItem {
+  const { id, name, detection, photoCropPath, editedExpiry } = reviewItem;
+  const estimatedExpiry = editedExpiry ?? estimate.expiry;
+  return {
+    id,
+    name,
+    normalizedName: normalizeFoodName(name),
+    category: estimate.category,
+    storageArea: scan.storageArea,
+    freshnessScore: detection?.score ?? null,
+    initialDaysLeft: getDaysLeft({ estimatedExpiry }, scanDate),
+    estimatedExpiry,
+    reason: detection?.reason ?? '',
+    status: 'active',
+    firstSeenAt: scan.takenAt,
+    lastSeenAt: scan.takenAt,
+    lastSeenScanId: scan.id,
+    photoCropPath,
+    userEdited: editedExpiry !== null,
+    resolvedAt: null,
+    usedInCookingMode: false,
+    frozenAt: null,
+    alertedExpiry: null,
+  };
+}
+
+function applySighting(item: FoodItem, sighting: Sighting, timeZone: string): FoodItem {
+  const { reviewItem, estimate, scan } = sighting;
+  const { name, detection, photoCropPath, editedExpiry } = reviewItem;
+  if (!isInFridge(item)) return item;
+
+  const corrections = {
+    ...(detection && name !== detection.name && { name }),
+    ...(editedExpiry !== null && { estimatedExpiry: editedExpiry, userEdited: true }),
+  };
+  if (item.lastSeenAt > scan.takenAt) return { ...item, ...corrections };
+  return {
+    ...item,
+    storageArea: scan.storageArea,
+    lastSeenAt: scan.takenAt,
+    lastSeenScanId: scan.id,
+    ...(detection && {
+      freshnessScore: detection.score,
+      reason: detection.reason,
+      photoCropPath: photoCropPath ?? item.photoCropPath,
+      estimatedExpiry: getRescannedExpiry(item, estimate, scan.storageArea, timeZone),
+    }),
+    ...corrections,
+  };
+}
+
+function describeMatch(
+  item: FoodItem,
+  { reviewItem: { matchChoice }, scan }: Sighting,
+  checkOffTime: Timestamp | undefined,
+  today: LocalDate,
+): ReviewMatch {
+  const isOpenToScan = isInFridge(item) && item.lastSeenAt <= scan.takenAt;
+  const wasBoughtAgain =
+    isOpenToScan && checkOffTime !== undefined && checkOffTime > item.lastSeenAt;
+  return {
+    item,
+    isSame: matchChoice?.itemId === item.id ? matchChoice.isSame : !wasBoughtAgain,
+    isPastEstimate: isInFridge(item) && getDaysLeft(item, today) === 0,
+  };
+}
+
+function listUnseenRows(
+  scan: Scan,
+  rows: ReviewRow[],
+  items: FoodItem[],
+  today: LocalDate,
+): UnseenRow[] {
+  const matchesByItemId = new Map(rows.map(({ match }) => [match?.item.id, match]));
+  const unseenItems = items.filter(isInFridge).filter((item) => {
+    const match = matchesByItemId.get(item.id);
+    if (match) return !match.isSame;
+    return item.storageArea === scan.storageArea && item.firstSeenAt <= scan.takenAt;
+  });
+  return sortByUrgency(unseenItems, today).map((item) => ({
+    item,
+    decision: scan.unseenDecisions[item.id] ?? 'keep',
+  }));
+}
+
+export function buildScanReview(
+  scan: Scan,
+  { items, checkOffTimes }: Inventory,
+  { today, timeZone }: Moment,
+): ScanReview {
+  const scanDate = toLocalDate(scan.takenAt, timeZone);
+  const sightings = scan.reviewItems.map((reviewItem) => ({
+    reviewItem,
+    estimate: getEstimate(reviewItem, scanDate),
+    scan,
+  }));
+  const matchedItems = matchItems(sightings, items);
+
+  const rows = sightings.map((sighting): ReviewRow => {
+    const { reviewItem, estimate } = sighting;
+    const item = matchedItems.get(sighting);
+    const match =
+      item && describeMatch(item, sighting, checkOffTimes.get(item.normalizedName), today);
+    if (!match?.isSame) {
+      const result = createItem(sighting, scanDate);
+      return { reviewItem, estimate, match, result, offersEstimate: false };
+    }
+    const result = applySighting(match.item, sighting, timeZone);
+    const offersEstimate =
+      isInFridge(result) &&
+      result.userEdited &&
+      reviewItem.detection !== null &&
+      reviewItem.editedExpiry === null &&
+      estimate.expiry < result.estimatedExpiry;
+    return { reviewItem, estimate, match, result, offersEstimate };
+  });
+
+  return {
+    scan,
+    rows: [
+      ...rows.filter((row) => row.match?.isPastEstimate),
+      ...rows.filter((row) => !row.match?.isPastEstimate),
+    ],
+    unseenRows: listUnseenRows(scan, rows, items, today),
+  };
+}
