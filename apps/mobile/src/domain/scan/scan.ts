@@ -50,6 +50,17 @@ export function createPendingScan(id: string, storageArea: StorageArea, takenAt:
   };
 }
 
+/** An earlier failure says nothing about a different set of photos, so it is cleared. */
+export function replacePhotos(scan: Scan, photoPaths: string[]): Scan {
+  return {
+    ...scan,
+    photoPaths,
+    photoCount: photoPaths.length,
+    status: 'pending',
+    errorMessage: null,
+  };
+}
+
 export function isAwaitingAnalysis({ status }: Scan): boolean {
   return status === 'pending' || status === 'failed';
 }

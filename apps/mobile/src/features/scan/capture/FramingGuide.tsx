@@ -1,0 +1,57 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View, type ViewStyle } from 'react-native';
+import { photoOverlayColors } from '../../../theme/colors';
+import { radius, sizes, spacing } from '../../../theme/metrics';
+import { maxFontScales } from '../../../theme/typography';
+import { DarkText } from './DarkText';
+
+const CORNER_STYLES: ViewStyle[] = [
+  { top: 0, left: 0 },
+  { top: 0, right: 0, transform: [{ rotate: '90deg' }] },
+  { bottom: 0, right: 0, transform: [{ rotate: '180deg' }] },
+  { bottom: 0, left: 0, transform: [{ rotate: '270deg' }] },
+];
+
+/** The corner marks and the hint on the camera preview. */
+export function FramingGuide({ hint }: { hint: string }): ReactNode {
+  return (
+    <View style={styles.guide}>
+      <View style={styles.frame}>
+        {CORNER_STYLES.map((cornerStyle, index) => (
+          <View key={index} style={[styles.corner, cornerStyle]} />
+        ))}
+      </View>
+      <View aria-live="polite" style={styles.hint}>
+        <DarkText
+          variant="secondary"
+          isCentred
+          color={photoOverlayColors.foreground}
+          maxFontSizeMultiplier={maxFontScales.title}
+        >
+          {hint}
+        </DarkText>
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  guide: { flex: 1, gap: spacing.sm, paddingHorizontal: spacing.sm, paddingTop: spacing.sm },
+  frame: { flex: 1, minHeight: 2 * sizes.chip },
+  corner: {
+    position: 'absolute',
+    width: sizes.chip,
+    height: sizes.chip,
+    borderTopWidth: 4,
+    borderLeftWidth: 4,
+    borderTopLeftRadius: radius.control,
+    borderColor: photoOverlayColors.foreground,
+  },
+  hint: {
+    alignSelf: 'center',
+    paddingHorizontal: spacing.md,
+    paddingVertical: spacing.sm - 2,
+    borderRadius: radius.control,
+    backgroundColor: photoOverlayColors.scrim,
+  },
+});

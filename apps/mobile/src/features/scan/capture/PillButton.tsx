@@ -1,0 +1,56 @@
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { Touchable } from '../../../components/Touchable';
+import { darkColors } from '../../../theme/colors';
+import { radius, sizes, spacing } from '../../../theme/metrics';
+import { maxFontScales } from '../../../theme/typography';
+import { DarkText } from './DarkText';
+
+interface PillButtonProps {
+  label: string;
+  onPress(): void;
+  isPrimary?: boolean;
+  isDisabled?: boolean;
+  /** For the space beside the shutter. */
+  isCompact?: boolean;
+}
+
+/** The button of the Scan screen, which is dark in both themes. */
+export function PillButton({
+  label,
+  onPress,
+  isPrimary,
+  isDisabled,
+  isCompact,
+}: PillButtonProps): ReactNode {
+  return (
+    <Touchable
+      label={label}
+      onPress={onPress}
+      disabled={isDisabled}
+      style={[styles.button, isPrimary && styles.primary, isCompact && styles.compact]}
+    >
+      <DarkText
+        variant="bodyStrong"
+        isCentred
+        color={isPrimary ? darkColors.onPrimary : darkColors.text}
+        {...(isCompact && { numberOfLines: 1, maxFontSizeMultiplier: maxFontScales.fixedFrame })}
+      >
+        {label}
+      </DarkText>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: {
+    justifyContent: 'center',
+    minHeight: sizes.button,
+    paddingHorizontal: spacing.xl,
+    paddingVertical: spacing.sm,
+    borderRadius: radius.pill,
+    backgroundColor: darkColors.insetSurface,
+  },
+  primary: { backgroundColor: darkColors.primary },
+  compact: { paddingHorizontal: spacing.sm },
+});

@@ -1,0 +1,131 @@
+import type { BoundingBox } from '@crisper/shared';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { ThemedText } from '../../../components/ThemedText';
+import { Touchable } from '../../../components/Touchable';
+import type { Size } from '../../../domain/scan/photo-geometry';
+import { lightColors, photoOverlayColors } from '../../../theme/colors';
+import { radius, sizes, spacing } from '../../../theme/metrics';
+import { maxFontScales } from '../../../theme/typography';
+import { sortLargestFirst, type PhotoMark } from './marked-photos';
+
+/** On a more crowded photo, or a narrower box, only the selected mark shows its name. */
+const MAX_LABELLED_MARK_COUNT = 16;
+const MIN_LABELLED_WIDTH = 64;
+const MAX_SELECTED_LABEL_WIDTH = 160;
+
+export interface MarkSelection {
+  selectedId: string | undefined;
+  onSelect(reviewItemId: string): void;
+}
+
+interface PhotoMarksProps extends MarkSelection {
+  marks: PhotoMark[];
+  /** The size at which the photo is displayed. */
+  size: Size;
+}
+
+function scaleBox(box: BoundingBox, size: Size): Size & { left: number; top: number } {
+  return {
+    left: box.x * size.width,
+    top: box.y * size.height,
+    width: box.width * size.width,
+    height: box.height * size.height,
+  };
+}
+
+function MarkLabel({
+  mark,
+  size,
+  isSelected,
+}: {
+  mark: PhotoMark;
+  size: Size;
+  isSelected: boolean;
+}): ReactNode {
+  const { left, top, width, height } = scaleBox(mark.box, size);
+  // A selected label may be wider than its box, and grows towards the middle of the photo.
+  const growsLeftwards = isSelected && left + MAX_SELECTED_LABEL_WIDTH > size.width;
+  return (
+    <View
+      aria-hidden
+      style={[
+        styles.label,
+        isSelected && styles.selectedLabel,
+        { bottom: size.height - top - height },
+        { maxWidth: isSelected ? MAX_SELECTED_LABEL_WIDTH : width + spacing.sm },
+        growsLeftwards ? { right: size.width - left - width } : { left },
+      ]}
+    >
+      <View style={[styles.dot, { backgroundColor: lightColors.tones[mark.group].accent }]} />
+      <ThemedText
+        variant="label"
+        numberOfLines={1}
+        maxFontSizeMultiplier={maxFontScales.fixedFrame}
+        style={{ color: isSelected ? lightColors.onPrimary : lightColors.text }}
+      >
+        {mark.name}
+      </ThemedText>
+    </View>
+  );
+}
+
+/** The boxes and names that lie on a photo. */
+export function PhotoMarks({ marks, size, selectedId, onSelect }: PhotoMarksProps): ReactNode {
+  const isLabelled = ({ id, box }: PhotoMark): boolean =>
+    id === selectedId ||
+    (marks.length <= MAX_LABELLED_MARK_COUNT && box.width * size.width >= MIN_LABELLED_WIDTH);
+
+  return (
+    <>
+      {sortLargestFirst(marks).map((mark) => {
+        const frame = scaleBox(mark.box, size);
+        const isSelected = mark.id === selectedId;
+        return (
+          <Touchable
+            key={mark.id}
+            label={`${mark.name} on the photo`}
+            aria-selected={isSelected}
+            onPress={() => onSelect(mark.id)}
+            hitSlop={Math.max(0, (sizes.touchTarget - Math.min(frame.width, frame.height)) / 2)}
+            style={[styles.box, isSelected && styles.selectedBox, frame]}
+          />
+        );
+      })}
+      {marks.filter(isLabelled).map((mark) => (
+        <MarkLabel key={mark.id} mark={mark} size={size} isSelected={mark.id === selectedId} />
+      ))}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  box: {
+    position: 'absolute',
+    borderRadius: radius.chip,
+    borderWidth: 2,
+    borderColor: photoOverlayColors.foreground,
+    // The outline keeps the box visible against the white walls of a fridge.
+    boxShadow: `0 0 2px ${photoOverlayColors.scrim}`,
+  },
+  selectedBox: {
+    borderWidth: 3,
+    borderColor: lightColors.primary,
+    boxShadow: `0 0 0 2px ${photoOverlayColors.foreground}`,
+  },
+  label: {
+    position: 'absolute',
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.xs,
+    margin: spacing.xs,
+    paddingHorizontal: spacing.sm - 2,
+    paddingVertical: 2,
+    borderRadius: radius.pill,
+    backgroundColor: photoOverlayColors.foreground,
+    boxShadow: `0 1px 3px ${lightColors.shadow}`,
+    pointerEvents: 'none',
+  },
+  selectedLabel: { zIndex: 1, backgroundColor: lightColors.primary },
+  dot: { width: spacing.sm, height: spacing.sm, borderRadius: radius.pill },
+});

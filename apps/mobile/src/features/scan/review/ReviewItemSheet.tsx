@@ -1,0 +1,111 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import Trash2 from 'lucide-react-native/icons/trash-2';
+import { useState, type ReactNode } from 'react';
+import { useForm } from 'react-hook-form';
+import * as z from 'zod';
+import { ActionButton } from '../../../components/ActionButton';
+import { ButtonRow } from '../../../components/ButtonRow';
+import { DaysField } from '../../../components/DaysField';
+import { FormTextField } from '../../../components/FormTextField';
+import { Sheet } from '../../../components/Sheet';
+import { addCalendarDays } from '../../../domain/dates';
+import { getDaysLeft } from '../../../domain/items/expiry';
+import { daysInputSchema, nameInputSchema } from '../../../domain/items/item-input';
+import type { ReviewRow } from '../../../domain/scan/review';
+import { useAction, useAppState, useServices } from '../../../store/hooks';
+import {
+  addReviewItem,
+  removeReviewItem,
+  updateReviewItem,
+} from '../../../store/scans/corrections';
+
+const formSchema = z.object({
+  name: nameInputSchema,
+  days: z
+    .string()
+    .transform((text) => text.trim() || null)
+    .pipe(daysInputSchema.nullable()),
+});
+
+interface ReviewItemSheetProps {
+  scanId: string;
+  /** Undefined to add an item. */
+  row: ReviewRow | undefined;
+  onSaved(reviewItemId: string): void;
+  onClose(): void;
+}
+
+/** Corrects a row of the review, or adds a food that the model missed. */
+export function ReviewItemSheet({
+  scanId,
+  row,
+  onSaved,
+  onClose,
+}: ReviewItemSheetProps): ReactNode {
+  const { createId } = useServices();
+  const today = useAppState((state) => state.today);
+  const add = useAction(addReviewItem);
+  const update = useAction(updateReviewItem);
+  const remove = useAction(removeReviewItem);
+  // Chosen once, so that a repeated submit cannot add the food twice.
+  const [id] = useState(() => row?.reviewItem.id ?? createId());
+  const { control, handleSubmit, formState } = useForm({
+    resolver: zodResolver(formSchema),
+    defaultValues: {
+      name: row?.result.name ?? '',
+      days: row ? String(getDaysLeft(row.result, today)) : '',
+    },
+  });
+  const { dirtyFields, isDirty } = formState;
+
+  const save = handleSubmit(async ({ name, days }) => {
+    const editedExpiry = days === null ? null : addCalendarDays(today, days);
+    // Untouched days stay an estimate, so that a new name can change them.
+    const changes = {
+      ...(dirtyFields.name && { name }),
+      ...(dirtyFields.days && { editedExpiry }),
+    };
+    const { ok } = await (row
+      ? update(scanId, id, changes)
+      : add(scanId, { id, name, editedExpiry }));
+    if (ok) onSaved(id);
+  });
+
+  async function removeRow(): Promise<void> {
+    if ((await remove(scanId, id)).ok) onClose();
+  }
+
+  return (
+    <Sheet
+      title={row ? 'Correct this item' : 'Add a missed item'}
+      subtitle={row?.result.reason || undefined}
+      onClose={onClose}
+      hasUnsavedInput={isDirty}
+      footer={
+        <ButtonRow>
+          {row && (
+            <ActionButton label="Remove" icon={Trash2} variant="destructive" onPress={removeRow} />
+          )}
+          <ActionButton label={row ? 'Save' : 'Add item'} onPress={save} />
+        </ButtonRow>
+      }
+    >
+      <FormTextField
+        control={control}
+        name="name"
+        label="Name"
+        placeholder="Cheddar"
+        autoFocus={!row}
+        selectTextOnFocus
+        returnKeyType="done"
+        onSubmitEditing={() => save()}
+      />
+      <DaysField
+        control={control}
+        name="days"
+        label={row ? 'Days left' : 'Days left (optional)'}
+        hint={row ? undefined : 'Leave it empty for the usual time that this food keeps.'}
+      />
+    </Sheet>
+  );
+}
