@@ -1,1 +1,2 @@
+export { completeRecipes } from './complete-recipes';
 export { selectTemplateRecipes } from './select-template-recipes';

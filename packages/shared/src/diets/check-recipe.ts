@@ -8,6 +8,7 @@ import { createExclusions, type Exclusions, findExcludedTerms } from './exclusio
 import { findMentions, type Mention } from './find-mentions';
 import { isIncidentalMention } from './incidental-mentions';
 import { tokenizeText } from './tokenize';
+import { hasUncheckedContent } from './unknown-dishes';
 
 type RecipeText = Pick<RecipeSuggestion, 'title' | 'ingredients' | 'steps'>;
 
@@ -82,10 +83,14 @@ export function findRecipeViolations(
   return findPassageViolations(parseRecipe(recipe), createExclusions(restrictions));
 }
 
-/** Returns every diet that `recipe` fits, in the order of `DIETS`. */
+/** Returns every diet that `recipe` is known to fit, in the order of `DIETS`. */
 export function deriveDietTags(recipe: RecipeText): Diet[] {
   const passages = parseRecipe(recipe);
-  return DIETS.filter(
-    (diet) => findPassageViolations(passages, createExclusions({ diets: [diet] })).length === 0,
-  );
+  return DIETS.filter((diet) => {
+    const restrictions = { diets: [diet] };
+    return (
+      findPassageViolations(passages, createExclusions(restrictions)).length === 0 &&
+      !recipe.ingredients.some((ingredient) => hasUncheckedContent(ingredient, restrictions))
+    );
+  });
 }

@@ -181,6 +181,19 @@ describe('POST /recipes with a bad request', () => {
     },
   );
 
+  it('refuses with the cause when avoidedIngredients rules out every recipe', async () => {
+    const api = await startTestApi();
+    const recipe = createReplyRecipe({ title: 'The supper' });
+    api.model.setResponder(respondWithReply({ recipes: [recipe, recipe, recipe] }));
+
+    const response = await api.postRecipes({ avoidedIngredients: ['the'] });
+
+    expect((await response.json()).error).toEqual({
+      code: 'model_refusal',
+      message: expect.stringContaining('avoidedIngredients'),
+    });
+  });
+
   it('names the invalid field', async () => {
     const api = await startTestApi();
 

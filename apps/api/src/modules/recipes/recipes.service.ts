@@ -1,5 +1,12 @@
-import { fitsRestrictions, type RecipeRequest, type RecipeSuggestion } from '@crisper/shared';
+import {
+  completeRecipes,
+  fitsRestrictions,
+  RECIPE_COUNT,
+  type RecipeRequest,
+  type RecipeSuggestion,
+} from '@crisper/shared';
 import { Inject, Injectable } from '@nestjs/common';
+import { ApiError } from '../../common/api-error';
 import { ModelClient } from '../model/model-client';
 import { createRecipePrompt } from './recipe-prompt';
 import {
@@ -8,7 +15,6 @@ import {
   recipeGenerationSchema,
   recipeReplySchema,
 } from './recipe-reply';
-import { selectRecipes } from './select-recipes';
 
 @Injectable()
 export class RecipesService {
@@ -31,6 +37,13 @@ export class RecipesService {
     };
     const reply = await this.model.generateReply(task, signal);
     const modelRecipes = reply.recipes.map((recipe) => convertReplyRecipe(recipe, itemNames));
-    return selectRecipes(modelRecipes, usableRequest);
+    const recipes = completeRecipes(modelRecipes, usableRequest);
+    if (recipes.length < RECIPE_COUNT) {
+      throw new ApiError(
+        'model_refusal',
+        `Only ${recipes.length} of ${RECIPE_COUNT} recipes fit. Remove common words from avoidedIngredients.`,
+      );
+    }
+    return recipes;
   }
 }
