@@ -1,0 +1,121 @@
+import { router } from 'expo-router';
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import Sparkles from 'lucide-react-native/icons/sparkles';
+import WifiOff from 'lucide-react-native/icons/wifi-off';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { ActionButton } from '../../components/ActionButton';
+import { Callout } from '../../components/Callout';
+import { Pip } from '../../components/Pip';
+import { ThemedText } from '../../components/ThemedText';
+import type { RecipeSet } from '../../domain/recipes/recipe-set';
+import type { ApiFailure } from '../../services/api/api-client';
+import { createStylesHook } from '../../theme/hooks';
+import { radius, sizes, spacing } from '../../theme/metrics';
+import { COOKBOOK_NAME } from './recipe-wording';
+
+const FAILURE_TITLES: Record<ApiFailure, string> = {
+  offline: 'New ideas need a connection',
+  timeout: 'New ideas took too long',
+  cancelled: "Couldn't get new ideas",
+  malformed: 'The new ideas came back garbled',
+  refused: "Couldn't get new ideas for these items",
+  rate_limited: 'Too many requests. Wait a minute.',
+  busy: 'The recipe service is busy',
+  unavailable: "Couldn't get new ideas",
+};
+
+interface QuickIdeasProps {
+  onShowQuickIdeas(): void;
+}
+
+function QuickIdeasButton({ onShowQuickIdeas }: QuickIdeasProps): ReactNode {
+  return (
+    <ActionButton
+      isSmall
+      variant="outlined"
+      icon={Sparkles}
+      label="Show quick ideas"
+      onPress={onShowQuickIdeas}
+    />
+  );
+}
+
+export function PendingCallout(props: QuickIdeasProps): ReactNode {
+  const styles = useStyles();
+  return (
+    <View aria-live="polite" style={styles.pending}>
+      <Pip size={sizes.touchTarget + spacing.lg} expression="thinking" />
+      <View style={styles.pendingContent}>
+        <ThemedText variant="secondaryStrong" tone="primary">
+          Pip is thinking up recipes…
+        </ThemedText>
+        <QuickIdeasButton {...props} />
+      </View>
+    </View>
+  );
+}
+
+interface FailureCalloutProps extends QuickIdeasProps {
+  failure: ApiFailure;
+  /** The set that shows in place of a new one. */
+  recipeSet: RecipeSet | undefined;
+  onRetry(): void;
+}
+
+function describeShownSet(recipeSet: RecipeSet | undefined): string {
+  if (!recipeSet?.recipes.length) return 'Please try again.';
+  return recipeSet.isFallback ? `These are from ${COOKBOOK_NAME}.` : 'These are your last ideas.';
+}
+
+export function FailureCallout({
+  failure,
+  recipeSet,
+  onRetry,
+  onShowQuickIdeas,
+}: FailureCalloutProps): ReactNode {
+  return (
+    <Callout
+      tone="use_soon"
+      icon={failure === 'offline' ? WifiOff : CircleAlert}
+      title={FAILURE_TITLES[failure]}
+      message={describeShownSet(recipeSet)}
+    >
+      <ActionButton isSmall variant="outlined" label="Retry" onPress={onRetry} />
+      <QuickIdeasButton onShowQuickIdeas={onShowQuickIdeas} />
+    </Callout>
+  );
+}
+
+export function TooFewRecipesCallout({
+  avoidedIngredients,
+}: {
+  avoidedIngredients: string[];
+}): ReactNode {
+  return (
+    <Callout
+      tone="use_soon"
+      title="Your ingredients to avoid rule out most recipes"
+      message={`You avoid: ${avoidedIngredients.join(', ')}. Remove any word that nearly every recipe has.`}
+    >
+      <ActionButton
+        isSmall
+        variant="outlined"
+        label="Open Settings"
+        onPress={() => router.navigate('/settings')}
+      />
+    </Callout>
+  );
+}
+
+const useStyles = createStylesHook((colors) => ({
+  pending: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    padding: spacing.md,
+    borderRadius: radius.control,
+    backgroundColor: colors.tones.primary.container,
+  },
+  pendingContent: { flex: 1, alignItems: 'flex-start', gap: spacing.sm },
+}));
