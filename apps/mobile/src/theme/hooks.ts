@@ -2,6 +2,7 @@ import { StyleSheet, useColorScheme, useWindowDimensions } from 'react-native';
 import { darkColors, lightColors, type Colors } from './colors';
 
 const MIN_ROW_LAYOUT_WIDTH = 300;
+const MIN_ROOMY_LAYOUT_WIDTH = 360;
 
 export function useIsDarkTheme(): boolean {
   return useColorScheme() === 'dark';
@@ -22,8 +23,18 @@ export function createStylesHook<Styles extends StyleSheet.NamedStyles<Styles>>(
   };
 }
 
+/** The screen's width in units of the current text size. */
+function useEffectiveWidth(): number {
+  const { width, fontScale } = useWindowDimensions();
+  return width / fontScale;
+}
+
+/** Whether a line has room only for essentials, as on a 320 pt phone. */
+export function useIsNarrow(): boolean {
+  return useEffectiveWidth() < MIN_ROOMY_LAYOUT_WIDTH;
+}
+
 /** Whether text is so large for the screen's width that side-by-side content must stack. */
 export function useIsStacked(): boolean {
-  const { width, fontScale } = useWindowDimensions();
-  return width / fontScale < MIN_ROW_LAYOUT_WIDTH;
+  return useEffectiveWidth() < MIN_ROW_LAYOUT_WIDTH;
 }

@@ -43,8 +43,8 @@ export function FoodSummary({ food, daysLeft, group }: FoodSummaryProps): ReactN
         {isStacked && scoreRing}
       </View>
       <View style={styles.texts}>
-        <View style={[styles.nameLine, isStacked && styles.stackedNameLine]}>
-          <ThemedText variant="bodyStrong" numberOfLines={isStacked ? 3 : 1}>
+        <View style={styles.nameLine}>
+          <ThemedText variant="bodyStrong" numberOfLines={isStacked ? 3 : 2}>
             {food.name}
           </ThemedText>
           <Tag label={formatCount(daysLeft, 'day')} tone={group} />
@@ -70,6 +70,11 @@ const styles = StyleSheet.create({
   row: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   pictures: { alignItems: 'center', gap: spacing.sm },
   texts: { flex: 1, gap: 2 },
-  nameLine: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-  stackedNameLine: { flexDirection: 'column', alignItems: 'flex-start', gap: spacing.xs },
+  nameLine: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: spacing.sm,
+    rowGap: 2,
+  },
 });

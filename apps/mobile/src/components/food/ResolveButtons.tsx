@@ -5,6 +5,7 @@ import { ButtonRow } from '../ButtonRow';
 import { playLightHaptic } from '../haptics';
 import { useAction } from '../../store/hooks';
 import { resolveItems } from '../../store/items';
+import { useIsNarrow } from '../../theme/hooks';
 
 interface ResolveButtonsProps {
   itemIds: string[];
@@ -14,6 +15,7 @@ interface ResolveButtonsProps {
 /** Mark discarded and Mark used, for a screen's footer. */
 export function ResolveButtons({ itemIds, onResolved }: ResolveButtonsProps): ReactNode {
   const markItems = useAction(resolveItems);
+  const isNarrow = useIsNarrow();
   const isDisabled = itemIds.length === 0;
 
   async function markAs(status: 'used' | 'discarded'): Promise<void> {
@@ -31,7 +33,7 @@ export function ResolveButtons({ itemIds, onResolved }: ResolveButtonsProps): Re
       />
       <ActionButton
         label="Mark used"
-        icon={Check}
+        icon={isNarrow ? undefined : Check}
         isDisabled={isDisabled}
         onPress={() => markAs('used')}
       />

@@ -13,7 +13,7 @@ import { searchItems } from '../../domain/items/search';
 import { formatCount, formatPastDate } from '../../domain/wording';
 import type { HomeSummary } from '../../store/home-summary';
 import { useAppState } from '../../store/hooks';
-import { useIsStacked } from '../../theme/hooks';
+import { useIsNarrow, useIsStacked } from '../../theme/hooks';
 import { HistoryLink } from './HistoryLink';
 import { createHomeRows, groupItems } from './home-rows';
 import { HomePrompts } from './HomePrompts';
@@ -31,6 +31,7 @@ export function FridgeOverview({ summary }: { summary: HomeSummary | undefined }
   const items = useAppState((state) => state.activeItems);
   const today = useAppState((state) => state.today);
   const isStacked = useIsStacked();
+  const isNarrow = useIsNarrow();
   const selection = useSelection();
   const { selectedIds, stopSelecting } = selection;
   const [searchText, setSearchText] = useState<string>();
@@ -58,12 +59,10 @@ export function FridgeOverview({ summary }: { summary: HomeSummary | undefined }
     if (isSearching) {
       return <SearchBar searchText={searchText} onChange={setSearchText} onClose={closeSearch} />;
     }
-    const scanAge = lastScanDate ? ` · scanned ${formatPastDate(lastScanDate, today)}` : '';
+    const scanAge =
+      lastScanDate && !isNarrow ? ` · scanned ${formatPastDate(lastScanDate, today)}` : '';
     return (
-      <ScreenHeader
-        title="Your fridge"
-        subtitle={isStacked ? undefined : `${formatCount(items.length, 'item')}${scanAge}`}
-      >
+      <ScreenHeader title="Your fridge" subtitle={`${formatCount(items.length, 'item')}${scanAge}`}>
         {summary && !isStacked && <StreakButton streakDays={summary.streakDays} />}
         <RoundButton label="Search" icon={Search} onPress={() => setSearchText('')} />
       </ScreenHeader>
@@ -110,11 +109,14 @@ export function FridgeOverview({ summary }: { summary: HomeSummary | undefined }
             <>
               <HomePrompts />
               <PipCard {...getPipAdvice(groupedItems, lastScanDate, today)} />
-              <UrgencyCounters
-                groupedItems={groupedItems}
-                selectedGroup={selectedGroup}
-                onSelect={setSelectedGroup}
-              />
+              {/* Large text would fill the screen with counts that the section titles repeat. */}
+              {!isStacked && (
+                <UrgencyCounters
+                  groupedItems={groupedItems}
+                  selectedGroup={selectedGroup}
+                  onSelect={setSelectedGroup}
+                />
+              )}
             </>
           )
         }

@@ -5,11 +5,12 @@ import { View } from 'react-native';
 import { Pip } from '../../components/Pip';
 import { ThemedText } from '../../components/ThemedText';
 import { Touchable } from '../../components/Touchable';
-import { createStylesHook, useColors, useIsStacked } from '../../theme/hooks';
+import { createStylesHook, useColors, useIsNarrow, useIsStacked } from '../../theme/hooks';
 import { radius, sizes, spacing } from '../../theme/metrics';
 import type { PipAdvice } from './pip-advice';
 
 const PIP_SIZE = 84;
+const NARROW_PIP_SIZE = 64;
 
 const LINKS = {
   cook: { label: "Cook with what's expiring", url: '/recipes' },
@@ -20,10 +21,11 @@ export function PipCard({ message, expression, action }: PipAdvice): ReactNode {
   const styles = useStyles();
   const colors = useColors();
   const isStacked = useIsStacked();
+  const pipSize = useIsNarrow() ? NARROW_PIP_SIZE : PIP_SIZE;
   const { label, url } = LINKS[action];
   return (
     <View style={styles.card}>
-      {!isStacked && <Pip size={PIP_SIZE} expression={expression} />}
+      {!isStacked && <Pip size={pipSize} expression={expression} />}
       <View style={styles.speech}>
         <View style={styles.bubble}>
           <ThemedText variant="bodyStrong">{message}</ThemedText>
@@ -68,6 +70,7 @@ const useStyles = createStylesHook((colors) => ({
     flexDirection: 'row',
     alignItems: 'center',
     gap: 2,
+    paddingVertical: spacing.xs,
     minHeight: sizes.chip,
     paddingLeft: spacing.xs,
   },

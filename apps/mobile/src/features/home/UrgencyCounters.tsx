@@ -5,7 +5,7 @@ import { ThemedText } from '../../components/ThemedText';
 import { Touchable } from '../../components/Touchable';
 import { URGENCY_GROUPS, type UrgencyGroup } from '../../domain/items/expiry';
 import { formatCount } from '../../domain/wording';
-import { useColors, useIsStacked } from '../../theme/hooks';
+import { useColors, useIsNarrow } from '../../theme/hooks';
 import { radius, sizes, spacing } from '../../theme/metrics';
 import type { GroupedItems } from './home-rows';
 
@@ -22,9 +22,9 @@ export function UrgencyCounters({
   onSelect,
 }: UrgencyCountersProps): ReactNode {
   const { tones } = useColors();
-  const isStacked = useIsStacked();
+  const labelVariant = useIsNarrow() ? 'label' : 'secondaryStrong';
   return (
-    <View style={[styles.counters, !isStacked && styles.row]}>
+    <View style={styles.row}>
       {URGENCY_GROUPS.map((group) => {
         const { title, icon: Icon } = ITEM_GROUP_LABELS[group];
         const { container, text } = tones[group];
@@ -39,17 +39,17 @@ export function UrgencyCounters({
             onPress={() => onSelect(isSelected ? undefined : group)}
             style={[
               styles.counter,
-              isStacked ? styles.stackedCounter : styles.counterInRow,
+
               { backgroundColor: container, borderColor: isSelected ? text : container },
             ]}
           >
             <ThemedText variant="heading" tone={group}>
               {itemCount}
             </ThemedText>
-            <ThemedText variant="secondaryStrong" tone={group}>
+            <ThemedText variant={labelVariant} tone={group}>
               {title}
             </ThemedText>
-            <View style={isStacked ? styles.trailingIcon : styles.cornerIcon}>
+            <View style={styles.cornerIcon}>
               <Icon size={sizes.icon} color={text} />
             </View>
           </Touchable>
@@ -60,16 +60,14 @@ export function UrgencyCounters({
 }
 
 const styles = StyleSheet.create({
-  counters: { gap: spacing.sm },
-  row: { flexDirection: 'row' },
+  row: { flexDirection: 'row', gap: spacing.sm },
   counter: {
+    flex: 1,
     paddingHorizontal: spacing.sm + 2,
     paddingVertical: spacing.sm,
     borderRadius: radius.control,
     borderWidth: 2,
   },
-  counterInRow: { flex: 1 },
-  stackedCounter: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+
   cornerIcon: { position: 'absolute', top: spacing.sm + 2, right: spacing.sm + 2 },
-  trailingIcon: { marginLeft: 'auto' },
 });

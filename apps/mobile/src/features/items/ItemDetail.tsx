@@ -1,27 +1,24 @@
 import { findCatalogEntry } from '@crisper/shared';
-import ChevronLeft from 'lucide-react-native/icons/chevron-left';
-import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import { useState, type ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { ActionButton } from '../../components/ActionButton';
 import { ResolveButtons } from '../../components/food/ResolveButtons';
 import { Footnote } from '../../components/Footnote';
 import { navigateBack } from '../../components/navigation';
-import { RoundButton } from '../../components/RoundButton';
 import { layoutStyles, ScreenLayout } from '../../components/ScreenLayout';
 import { getItemGroup } from '../../domain/items/expiry';
 import type { FoodItem, ItemObservation } from '../../domain/items/food-item';
 import { useAction, useAppState } from '../../store/hooks';
 import { putBackItem } from '../../store/items';
 import { createStylesHook } from '../../theme/hooks';
-import { radius, spacing } from '../../theme/metrics';
+import { radius, sizes, spacing } from '../../theme/metrics';
 import { DaysSheet } from './DaysSheet';
 import { ItemFacts } from './ItemFacts';
 import { EditItemSheet } from './EditItemSheet';
-import { ItemPicture } from './ItemPicture';
+import { ItemPicture, usePictureHeight } from './ItemPicture';
 import { ItemShortcuts } from './ItemShortcuts';
+import { ItemTopBar } from './ItemTopBar';
 import { NutritionCard } from './NutritionCard';
 import { ScoreHistoryCard } from './ScoreHistoryCard';
 
@@ -32,10 +29,11 @@ interface ItemDetailProps {
 
 export function ItemDetail({ item, observations }: ItemDetailProps): ReactNode {
   const styles = useStyles();
-  const insets = useSafeAreaInsets();
   const today = useAppState((state) => state.today);
   const putBack = useAction(putBackItem);
   const [openSheet, setOpenSheet] = useState<'edit_item' | 'edit_days' | 'thaw'>();
+  const [isPictureHidden, setIsPictureHidden] = useState(false);
+  const visiblePictureHeight = usePictureHeight() - radius.card - sizes.touchTarget - spacing.xl;
   const closeSheet = (): void => setOpenSheet(undefined);
 
   const isActive = item.status === 'active';
@@ -54,7 +52,12 @@ export function ItemDetail({ item, observations }: ItemDetailProps): ReactNode {
         )
       }
     >
-      <ScrollView>
+      <ScrollView
+        scrollEventThrottle={16}
+        onScroll={({ nativeEvent }) =>
+          setIsPictureHidden(nativeEvent.contentOffset.y > visiblePictureHeight)
+        }
+      >
         <ItemPicture item={item} tone={tone} />
         <View style={styles.panel}>
           <View style={[layoutStyles.column, styles.content]}>
@@ -70,17 +73,10 @@ export function ItemDetail({ item, observations }: ItemDetailProps): ReactNode {
           </View>
         </View>
       </ScrollView>
-      <View style={[styles.statusBarBackdrop, { height: insets.top }]} />
-      <View style={[styles.topButtons, { top: insets.top + spacing.md }]}>
-        <RoundButton label="Back" icon={ChevronLeft} onPress={navigateBack} />
-        {isActive && (
-          <RoundButton
-            label="Rename or delete"
-            icon={Ellipsis}
-            onPress={() => setOpenSheet('edit_item')}
-          />
-        )}
-      </View>
+      <ItemTopBar
+        title={isPictureHidden ? item.name : undefined}
+        onEdit={isActive ? () => setOpenSheet('edit_item') : undefined}
+      />
       {openSheet === 'edit_item' && <EditItemSheet item={item} onClose={closeSheet} />}
       {(openSheet === 'edit_days' || openSheet === 'thaw') && (
         <DaysSheet item={item} purpose={openSheet} onClose={closeSheet} />
@@ -97,19 +93,4 @@ const useStyles = createStylesHook((colors) => ({
     backgroundColor: colors.background,
   },
   content: { gap: spacing.md, paddingTop: spacing.lg + spacing.xs, paddingBottom: spacing.xl },
-  // Keeps the status bar legible over the photo and over scrolled content.
-  statusBarBackdrop: {
-    position: 'absolute',
-    width: '100%',
-    opacity: 0.7,
-    backgroundColor: colors.background,
-  },
-  topButtons: {
-    position: 'absolute',
-    left: spacing.lg,
-    right: spacing.lg,
-    flexDirection: 'row',
-    justifyContent: 'space-between',
-    pointerEvents: 'box-none',
-  },
 }));

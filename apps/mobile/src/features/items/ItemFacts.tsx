@@ -13,6 +13,7 @@ import type { FoodItem } from '../../domain/items/food-item';
 import { capitalize, formatCount } from '../../domain/wording';
 import { useAppState } from '../../store/hooks';
 import type { ToneName } from '../../theme/colors';
+import { useIsStacked } from '../../theme/hooks';
 import { spacing } from '../../theme/metrics';
 
 function StatusTags({ item, today }: { item: FoodItem; today: LocalDate }): ReactNode {
@@ -37,11 +38,12 @@ interface ItemFactsProps {
 export function ItemFacts({ item, tone }: ItemFactsProps): ReactNode {
   const today = useAppState((state) => state.today);
   const timeZone = useAppState((state) => state.timeZone);
+  const isStacked = useIsStacked();
   const firstSeenDate = toLocalDate(item.firstSeenAt, timeZone);
   const hasPackDate = item.category === 'meat' || item.category === 'dairy';
   return (
     <>
-      <View style={styles.titleRow}>
+      <View style={isStacked ? styles.titleColumn : styles.titleRow}>
         <View style={styles.titles}>
           <ThemedText role="heading" variant="title">
             {item.name}
@@ -71,5 +73,6 @@ export function ItemFacts({ item, tone }: ItemFactsProps): ReactNode {
 
 const styles = StyleSheet.create({
   titleRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
-  titles: { flex: 1, gap: spacing.xs + 2 },
+  titleColumn: { gap: spacing.md },
+  titles: { flexGrow: 1, flexShrink: 1, gap: spacing.xs + 2 },
 });

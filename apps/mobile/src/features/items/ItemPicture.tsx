@@ -12,6 +12,11 @@ import { radius } from '../../theme/metrics';
 
 const SHARE_OF_SCREEN_HEIGHT = 0.31;
 
+/** Excludes the part under the status bar. */
+export function usePictureHeight(): number {
+  return useWindowDimensions().height * SHARE_OF_SCREEN_HEIGHT;
+}
+
 interface ItemPictureProps {
   item: FoodItem;
   tone: ToneName;
@@ -21,7 +26,7 @@ interface ItemPictureProps {
 export function ItemPicture({ item, tone }: ItemPictureProps): ReactNode {
   const { photoStorage } = useServices();
   const paddingTop = useSafeAreaInsets().top;
-  const height = useWindowDimensions().height * SHARE_OF_SCREEN_HEIGHT;
+  const height = usePictureHeight();
   const backgroundColor = useColors().tones[tone].container;
   return (
     <View style={[styles.frame, { height: height + paddingTop, paddingTop, backgroundColor }]}>
