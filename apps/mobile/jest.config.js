@@ -16,6 +16,11 @@ function createProject(platform) {
     testMatch: ['**/*.test.tsx', '**/*.native.test.ts'],
     setupFiles: ['<rootDir>/dev/testing/jest-setup.js'],
     setupFilesAfterEnv: ['<rootDir>/dev/testing/jest-setup-after-env.js'],
+    moduleNameMapper: {
+      // The entry that Metro selects. Babel finds no worklets in the package's CommonJS build.
+      '^react-native-gesture-handler/ReanimatedSwipeable$':
+        'react-native-gesture-handler/src/components/ReanimatedSwipeable',
+    },
     transform: { '\\.[jt]sx?$': babelTransform, '\\.mjs$': babelTransform },
     // These packages publish assets or untranspiled modules too.
     transformIgnorePatterns: transformIgnorePatterns.map((pattern) =>
