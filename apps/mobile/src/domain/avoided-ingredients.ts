@@ -6,10 +6,19 @@ import { capitalize } from './wording';
 export const AVOIDED_LIMIT_MESSAGE = `You can avoid up to ${MAX_AVOIDED_INGREDIENT_COUNT} ingredients. Remove one first.`;
 
 /** "olives, blue cheese" is two names: as one name it would match no ingredient. */
-export const avoidedNamesInputSchema = z
-  .string()
-  .transform((text) => text.split(/[,;，、]/).filter((name) => normalizeFoodName(name) !== ''))
-  .pipe(z.array(nameInputSchema.overwrite(capitalize)));
+function splitNames(text: string): string[] {
+  return text
+    .split(/[,;，、]/)
+    .map((name) => capitalize(name.trim()))
+    .filter(Boolean);
+}
+
+/** Names as the user types them. A name's error is the error of the whole field. */
+export const avoidedNamesInputSchema = z.string().transform((text, context) => {
+  const { data: names, error } = z.array(nameInputSchema).safeParse(splitNames(text));
+  for (const { message } of error?.issues ?? []) context.addIssue(message);
+  return names ?? z.NEVER;
+});
 
 export function includesIngredient(names: string[], name: string): boolean {
   return names.some((otherName) => normalizeFoodName(otherName) === normalizeFoodName(name));
