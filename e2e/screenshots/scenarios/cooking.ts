@@ -52,6 +52,7 @@ export const captureSteps: Scenario = async (page, capture) => {
   await capture('cooking-timer-idle');
   await pressControl(page, 'Start timer');
   await pressControl(page, 'Next');
+  await waitForText(page, 'Step 3 of 4');
   await pressControl(page, 'Start timer');
   await capture('cooking-timer-running');
   await pressControl(page, 'All steps and ingredients');

@@ -38,7 +38,7 @@ function createPersonalityScenario(type: PersonalityType): Scenario {
     });
     const name = type.replace('_', '-');
     await capture(`progress-unlock-${name}`);
-    await pressControl(page, 'See my card');
+    await pressControl(page, 'See my progress');
     await scrollToText(page, 'Scans');
     await capture(`progress-${name}`);
   };

@@ -6,7 +6,13 @@ import {
 } from '@crisper/shared';
 import type { Timestamp } from '../dates';
 import type { Recipe } from '../recipes/recipe';
-import { applyTimerCommand, createIdleTimer, type CookingTimer, type TimerCommand } from './timer';
+import {
+  applyTimerCommand,
+  createIdleTimer,
+  getRemainingMs,
+  type CookingTimer,
+  type TimerCommand,
+} from './timer';
 
 /** The recipe being cooked. It is a copy, so it outlives the suggestion that it came from. */
 export interface CookingSession {
@@ -77,8 +83,17 @@ export function changeStepTimer(
   return { ...session, timers };
 }
 
-export function selectStep(session: CookingSession, stepIndex: number): CookingSession {
-  return session.steps[stepIndex] ? { ...session, stepIndex } : session;
+/** Leaving a step dismisses its finished timer, which the cook has seen. */
+export function selectStep(
+  session: CookingSession,
+  stepIndex: number,
+  now: Timestamp,
+): CookingSession {
+  if (!session.steps[stepIndex]) return session;
+  const timers = session.timers.filter(
+    (timer) => timer.stepIndex !== session.stepIndex || getRemainingMs(timer, now) > 0,
+  );
+  return { ...session, stepIndex, timers };
 }
 
 export function formatStepPosition({ stepIndex, steps }: CookingSession): string {

@@ -3,6 +3,8 @@ import { tokenizeFoodText, type Ingredient } from '@crisper/shared';
 /** What follows the food in "onion, finely chopped" and "feta (optional)". */
 const NAME_DETAIL = /[,(].*/;
 
+const PEPPER_SEASONING = /^pepper$|black pepper\b|(salt (?:and|&) )pepper\b/gi;
+
 /** A step can leave these last words out: "the garlic" means the garlic cloves. */
 const OPTIONAL_LAST_WORDS = new Set(
   'breast cheese chop clove cube fillet floret leaf piece slice sprig stick thigh'.split(' '),
@@ -21,8 +23,9 @@ function joinWords(words: string[]): string {
   return ` ${words.join(' ')} `;
 }
 
+/** Gives the seasoning a word of its own, because the vegetable has the same singular. */
 function tokenize(text: string): string[] {
-  return tokenizeFoodText(text.replace(/salt (and|&) pepper/gi, 'salt and black pepper'));
+  return tokenizeFoodText(text.replace(PEPPER_SEASONING, '$1peppercorn'));
 }
 
 /** "dried mixed herbs" is also "mixed herbs" and "herbs". */

@@ -1,7 +1,7 @@
 export const PERSONALITY_TYPES = ['meal_prepper', 'snacker', 'impulse_buyer'] as const;
 export type PersonalityType = (typeof PERSONALITY_TYPES)[number];
 
-export const UNLOCK_SCAN_COUNT = 15;
+const UNLOCK_SCAN_COUNT = 15;
 const SCANS_PER_UPDATE = 5;
 const MIN_COOKED_PERCENT = 40;
 const MIN_EARLY_DISCARD_PERCENT = 30;

@@ -47,12 +47,12 @@ export function CookingBar(): ReactNode {
         >
           {!isStacked && <CookingPot size={sizes.largeIcon} color={colors.tones.primary.text} />}
           <View style={styles.texts}>
-            <ThemedText variant="secondaryStrong" numberOfLines={1}>
-              {session.title}
+            <ThemedText variant={isStacked ? 'label' : 'secondaryStrong'} numberOfLines={1}>
+              {isStacked ? 'Cooking' : session.title}
             </ThemedText>
             {!isStacked && (
               <ThemedText variant="caption" tone="primary" numberOfLines={1}>
-                {stepPosition} · Continue
+                {stepPosition}
               </ThemedText>
             )}
           </View>
@@ -88,7 +88,7 @@ const useStyles = createStylesHook((colors) => ({
     flex: 1,
     flexDirection: 'row',
     alignItems: 'center',
-    gap: spacing.md,
+    gap: spacing.sm,
     minHeight: sizes.button,
   },
   texts: { flex: 1 },

@@ -1,13 +1,14 @@
 import { useKeepAwake } from 'expo-keep-awake';
 import { router, Stack, useFocusEffect } from 'expo-router';
 import { useCallback, useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { ActionButton } from '../../components/ActionButton';
-import { ButtonRow } from '../../components/ButtonRow';
 import { ScreenLayout } from '../../components/ScreenLayout';
 import type { CookingSession } from '../../domain/cooking/session';
 import { goToStep, loadCookingSession } from '../../store/cooking/session';
 import { useAction } from '../../store/hooks';
 import { useQuery } from '../../store/use-query';
+import { spacing } from '../../theme/metrics';
 import { CookingHeader } from './CookingHeader';
 import { ExactAlarmOffer } from './ExactAlarmOffer';
 import { FinishSheet } from './FinishSheet';
@@ -21,6 +22,7 @@ function CookingSteps({ session }: { session: CookingSession }): ReactNode {
   const [openSheet, setOpenSheet] = useState<'recipe' | 'finish'>();
   const showStep = useAction(goToStep);
   const { stepIndex, steps } = session;
+  const isLastStep = stepIndex === steps.length - 1;
   const closeSheet = (): void => setOpenSheet(undefined);
 
   return (
@@ -28,19 +30,21 @@ function CookingSteps({ session }: { session: CookingSession }): ReactNode {
       hasOwnScrolling
       header={<CookingHeader session={session} onShowRecipe={() => setOpenSheet('recipe')} />}
       footer={
-        <ButtonRow>
+        // These labels are short enough to share a line at any text size.
+        <View style={styles.buttons}>
           <ActionButton
             label="Back"
             variant="outlined"
             isDisabled={stepIndex === 0}
             onPress={() => showStep(stepIndex - 1)}
+            style={styles.button}
           />
-          {stepIndex < steps.length - 1 ? (
-            <ActionButton label="Next" onPress={() => showStep(stepIndex + 1)} />
-          ) : (
-            <ActionButton label="Finish" onPress={() => setOpenSheet('finish')} />
-          )}
-        </ButtonRow>
+          <ActionButton
+            label={isLastStep ? 'Finish' : 'Next'}
+            onPress={() => (isLastStep ? setOpenSheet('finish') : showStep(stepIndex + 1))}
+            style={styles.button}
+          />
+        </View>
       }
     >
       <StepPage key={stepIndex} session={session} onSelectStep={showStep} />
@@ -70,3 +74,8 @@ export function CookingScreen(): ReactNode {
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  buttons: { flexDirection: 'row', gap: spacing.sm },
+  button: { flex: 1 },
+});

@@ -56,7 +56,7 @@ function RunningTimerWarning({ timer }: { timer: CookingTimer }): ReactNode {
     <Callout
       tone="use_soon"
       icon={Timer}
-      message={`The timer for step ${timer.stepIndex + 1} is still running. Finishing stops it.`}
+      message={`Finishing stops the timer for step ${timer.stepIndex + 1}.`}
     />
   );
 }
@@ -85,7 +85,7 @@ export function FinishSheet({ session, onClose }: FinishSheetProps): ReactNode {
 
   return (
     <Sheet
-      title={hasItems ? 'What did you use up?' : 'Ready to serve'}
+      title={hasItems ? 'What did you use?' : 'Ready to serve'}
       subtitle={hasItems ? 'Ticked items are marked as used.' : session.title}
       onClose={onClose}
       footer={
@@ -103,7 +103,7 @@ export function FinishSheet({ session, onClose }: FinishSheetProps): ReactNode {
       )}
       {otherItems.length > 0 && (
         <>
-          {recipeItems.length > 0 && <SectionTitle title="Finished any of these too?" />}
+          {recipeItems.length > 0 && <SectionTitle title="Used up any of these too?" />}
           <ItemChecklist items={otherItems} checkedIds={usedItemIds} onToggle={toggleItem} />
         </>
       )}

@@ -6,45 +6,43 @@ import { Touchable } from '../../components/Touchable';
 import type { CookingSession } from '../../domain/cooking/session';
 import type { CookingTimer } from '../../domain/cooking/timer';
 import { findTimedSentence } from '../../domain/cooking/timer-text';
-import { useColors, useIsStacked } from '../../theme/hooks';
+import { useColors } from '../../theme/hooks';
 import { radius, sizes, spacing } from '../../theme/metrics';
 import { maxFontScales } from '../../theme/typography';
 import { TIMER_STATUS_STYLES } from './timer-styles';
 import { useCountdown } from './use-countdown';
 
-/** Two and a half rows: more timers than that scroll, so that the step stays readable. */
-const MAX_HEIGHT = 2.5 * (sizes.touchTarget + spacing.sm);
-
-interface TimerRowProps {
+interface TimerButtonProps {
   timer: CookingTimer;
-  /** Given when the row has the whole width. */
-  stepText: string | undefined;
-  onPress(): void;
+  /** Given to a timer that has the whole width. Without it, the button is a narrow tile. */
+  stepText?: string;
+  onSelectStep(stepIndex: number): void;
 }
 
-function TimerRow({ timer, stepText, onPress }: TimerRowProps): ReactNode {
+function TimerButton({ timer, stepText, onSelectStep }: TimerButtonProps): ReactNode {
   const { status, text, description } = useCountdown(timer);
   const { tone, icon: Icon } = TIMER_STATUS_STYLES[status];
   const { container, text: textColor } = useColors().tones[tone];
   const stepName = `Step ${timer.stepIndex + 1}`;
-  const textProps = {
-    variant: 'secondaryStrong',
-    tone,
-    numberOfLines: 1,
-    maxFontSizeMultiplier: maxFontScales.title,
-  } as const;
+  const textProps = { tone, numberOfLines: 1, maxFontSizeMultiplier: maxFontScales.title };
   return (
     <Touchable
       label={`${stepName} timer, ${status === 'paused' ? 'paused, ' : ''}${description}`}
       accessibilityHint="Opens that step"
-      onPress={onPress}
-      style={[styles.row, { backgroundColor: container }]}
+      onPress={() => onSelectStep(timer.stepIndex)}
+      style={[styles.button, stepText ? styles.wide : styles.tile, { backgroundColor: container }]}
     >
-      <Icon size={sizes.icon} color={textColor} />
-      <ThemedText {...textProps} style={styles.stepName}>
-        {stepText ? `${stepName} · ${findTimedSentence(stepText)}` : stepName}
-      </ThemedText>
-      <ThemedText {...textProps} style={styles.digits}>
+      <View style={styles.name}>
+        <Icon
+          size={stepText ? sizes.icon : sizes.smallIcon}
+          color={textColor}
+          style={styles.fixed}
+        />
+        <ThemedText {...textProps} variant={stepText ? 'secondaryStrong' : 'label'}>
+          {stepText ? `${stepName} · ${findTimedSentence(stepText)}` : stepName}
+        </ThemedText>
+      </View>
+      <ThemedText {...textProps} variant="bodyStrong" style={[styles.fixed, styles.digits]}>
         {text}
       </ThemedText>
     </Touchable>
@@ -56,41 +54,42 @@ interface OtherTimersProps {
   onSelectStep(stepIndex: number): void;
 }
 
-/** The timers of the other steps. They stay in view while the step scrolls. */
+/** The timers of the other steps, on one line that stays in view while the step scrolls. */
 export function OtherTimers({ session, onSelectStep }: OtherTimersProps): ReactNode {
-  const isStacked = useIsStacked();
   const timers = session.timers.filter((timer) => timer.stepIndex !== session.stepIndex);
-  if (timers.length === 0) return null;
-  const showsStepText = timers.length === 1 && !isStacked;
+  const [firstTimer] = timers;
+  if (!firstTimer) return null;
   return (
-    <View style={styles.frame}>
-      <ScrollView contentContainerStyle={[layoutStyles.column, styles.rows]}>
-        {timers.map((timer) => (
-          <TimerRow
-            key={timer.stepIndex}
-            timer={timer}
-            stepText={showsStepText ? session.steps[timer.stepIndex]?.text : undefined}
-            onPress={() => onSelectStep(timer.stepIndex)}
-          />
-        ))}
-      </ScrollView>
+    <View style={[layoutStyles.column, styles.frame]}>
+      {timers.length === 1 ? (
+        <TimerButton
+          timer={firstTimer}
+          stepText={session.steps[firstTimer.stepIndex]?.text}
+          onSelectStep={onSelectStep}
+        />
+      ) : (
+        <ScrollView horizontal contentContainerStyle={styles.tiles}>
+          {timers.map((timer) => (
+            <TimerButton key={timer.stepIndex} timer={timer} onSelectStep={onSelectStep} />
+          ))}
+        </ScrollView>
+      )}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  frame: { maxHeight: MAX_HEIGHT },
-  rows: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm, paddingVertical: spacing.sm },
-  row: {
-    flexGrow: 1,
+  frame: { paddingVertical: spacing.sm },
+  tiles: { flexGrow: 1, gap: spacing.sm },
+  button: { alignItems: 'center', minHeight: sizes.touchTarget, borderRadius: radius.control },
+  wide: {
     flexDirection: 'row',
-    alignItems: 'center',
+    justifyContent: 'space-between',
     gap: spacing.sm,
-    maxWidth: '100%',
-    minHeight: sizes.touchTarget,
     paddingHorizontal: spacing.md,
-    borderRadius: radius.control,
   },
-  stepName: { flexGrow: 1 },
-  digits: { flexShrink: 0, fontVariant: ['tabular-nums'] },
+  tile: { flexGrow: 1, padding: spacing.sm },
+  name: { flexShrink: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.xs + 2 },
+  fixed: { flexShrink: 0 },
+  digits: { fontVariant: ['tabular-nums'] },
 });

@@ -31,7 +31,8 @@ function StepText({ text }: { text: string }): ReactNode {
     <ThemedText variant="cookingStep">
       {text.slice(0, duration.startIndex)}
       <ThemedText variant="cookingStep" tone="primary">
-        {text.slice(duration.startIndex, duration.endIndex)}
+        {/* A no-break space keeps the amount on the line of its unit. */}
+        {text.slice(duration.startIndex, duration.endIndex).replace(/ (?=\S+$)/, '\u00a0')}
       </ThemedText>
       {text.slice(duration.endIndex)}
     </ThemedText>
@@ -55,6 +56,7 @@ export function StepPage({ session, onSelectStep }: StepPageProps): ReactNode {
   useEffect(() => AccessibilityInfo.announceForAccessibility(announcement), [announcement]);
 
   const swipe = Gesture.Pan()
+    .withTestId('step-swipe')
     .runOnJS(true)
     .activeOffsetX([-SWIPE_ACTIVATION_DISTANCE, SWIPE_ACTIVATION_DISTANCE])
     .failOffsetY([-SWIPE_ACTIVATION_DISTANCE, SWIPE_ACTIVATION_DISTANCE])

@@ -1,5 +1,5 @@
-import { useIsFocused } from 'expo-router';
-import { useCallback, useSyncExternalStore } from 'react';
+import { useFocusEffect } from 'expo-router';
+import { useCallback, useReducer } from 'react';
 import { AccessibilityInfo } from 'react-native';
 import { playLightHaptic } from '../../components/haptics';
 import { getRemainingMs, SECOND_MS, type CookingTimer } from '../../domain/cooking/timer';
@@ -22,22 +22,23 @@ export interface Countdown {
 /** Renders its component once a second while `timer` runs, and signals when it finishes. */
 export function useCountdown(timer: CookingTimer): Countdown {
   const context = useAppContext();
-  const isFocused = useIsFocused();
+  const [, requestRender] = useReducer((renderCount: number) => renderCount + 1, 0);
   const readRemainingMs = useCallback(
     () => getRemainingMs(timer, context.services.clock.getMoment().now),
     [context, timer],
   );
 
-  const subscribe = useCallback(
-    (notifyReact: () => void) => {
+  useFocusEffect(
+    useCallback(() => {
+      if (timer.state === 'paused') return undefined;
       let timeoutId: ReturnType<typeof setTimeout> | undefined;
 
-      function scheduleTick(): void {
+      function refreshCountdown(): void {
         const remainingMs = readRemainingMs();
+        requestRender();
         clearTimeout(timeoutId);
-        notifyReact();
-        if (!isFocused || timer.state === 'paused' || remainingMs === 0) return;
-        timeoutId = setTimeout(handleTick, remainingMs % SECOND_MS || SECOND_MS);
+        if (remainingMs > 0)
+          timeoutId = setTimeout(handleTick, remainingMs % SECOND_MS || SECOND_MS);
       }
 
       function handleTick(): void {
@@ -45,21 +46,20 @@ export function useCountdown(timer: CookingTimer): Countdown {
           playLightHaptic();
           AccessibilityInfo.announceForAccessibility(`Time's up for step ${timer.stepIndex + 1}`);
         }
-        scheduleTick();
+        refreshCountdown();
       }
 
-      scheduleTick();
+      refreshCountdown();
       // No timeout fires in the background; the return to the foreground is a revision.
-      const unsubscribe = subscribeToRevisions(context, scheduleTick);
+      const unsubscribe = subscribeToRevisions(context, refreshCountdown);
       return () => {
         unsubscribe();
         clearTimeout(timeoutId);
       };
-    },
-    [context, isFocused, readRemainingMs, timer],
+    }, [context, readRemainingMs, timer]),
   );
 
-  const seconds = useSyncExternalStore(subscribe, () => Math.ceil(readRemainingMs() / SECOND_MS));
+  const seconds = Math.ceil(readRemainingMs() / SECOND_MS);
   return {
     status: seconds === 0 ? 'finished' : timer.state,
     fraction: Math.min(1, (seconds * SECOND_MS) / timer.durationMs),

@@ -6,26 +6,27 @@ import { useColors } from '../../theme/hooks';
 import { MOTION_DURATION_MS, radius, spacing } from '../../theme/metrics';
 
 const PIECE_DELAY_MS = 45;
+const AREA_HEIGHT = 200;
 
-/** Positions are percentages; they leave the middle and the text below it clear. */
+/** Positions are percentages of the area; they leave the middle clear. */
 const PIECES: { left: number; top: number; degrees: number; tone: ToneName }[] = [
   { left: 4, top: 10, degrees: -30, tone: 'use_today' },
   { left: 93, top: 4, degrees: 40, tone: 'frozen' },
   { left: 20, top: 2, degrees: 60, tone: 'use_soon' },
-  { left: 96, top: 32, degrees: -50, tone: 'use_soon' },
-  { left: 3, top: 34, degrees: 20, tone: 'frozen' },
+  { left: 96, top: 42, degrees: -50, tone: 'use_soon' },
+  { left: 3, top: 45, degrees: 20, tone: 'frozen' },
   { left: 70, top: 1, degrees: -20, tone: 'fresh' },
-  { left: 10, top: 52, degrees: -60, tone: 'fresh' },
-  { left: 88, top: 48, degrees: 15, tone: 'use_today' },
-  { left: 19, top: 64, degrees: 45, tone: 'use_soon' },
-  { left: 80, top: 63, degrees: -40, tone: 'frozen' },
+  { left: 10, top: 72, degrees: -60, tone: 'fresh' },
+  { left: 88, top: 68, degrees: 15, tone: 'use_today' },
+  { left: 4, top: 92, degrees: 45, tone: 'use_soon' },
+  { left: 94, top: 90, degrees: -40, tone: 'frozen' },
 ];
 
 /** Falls into place over its parent, piece by piece. */
 export function Confetti(): ReactNode {
   const { tones } = useColors();
   return (
-    <View aria-hidden style={[StyleSheet.absoluteFill, styles.area]}>
+    <View aria-hidden style={styles.area}>
       {PIECES.map(({ left, top, degrees, tone }, index) => (
         <Animated.View
           key={index}
@@ -47,7 +48,7 @@ export function Confetti(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  area: { pointerEvents: 'none' },
+  area: { position: 'absolute', width: '100%', height: AREA_HEIGHT, pointerEvents: 'none' },
   position: { position: 'absolute' },
   piece: { width: spacing.sm - 2, height: spacing.lg, borderRadius: radius.pill },
 });

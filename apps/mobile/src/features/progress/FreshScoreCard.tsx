@@ -43,15 +43,37 @@ function WeeklyChart({ weeklyScores }: { weeklyScores: WeeklyScore[] }): ReactNo
     score === null ? [] : `${name}: ${score}`,
   );
   return (
-    <LineChart
-      variant="grid"
-      tone="primary"
-      label={`FreshScore over ${CHART_WEEK_COUNT} weeks. ${spokenScores.join(', ')}`}
-      points={weeks.map(({ name, score }, index) => ({
-        score,
-        axisLabel: LABELLED_WEEK_INDEXES.includes(index) ? name : undefined,
-      }))}
-    />
+    <>
+      <LineChart
+        variant="grid"
+        tone="primary"
+        label={`FreshScore over ${CHART_WEEK_COUNT} weeks. ${spokenScores.join(', ')}`}
+        points={weeks.map(({ name, score }, index) => ({
+          score,
+          axisLabel: LABELLED_WEEK_INDEXES.includes(index) ? name : undefined,
+        }))}
+      />
+      <ThemedText variant="caption" tone="neutral">
+        {spokenScores.length > 1
+          ? `Share of food used in the last ${FRESH_SCORE_DAYS} days`
+          : 'Your chart gains a point each week.'}
+      </ThemedText>
+    </>
+  );
+}
+
+function FirstScanPrompt(): ReactNode {
+  return (
+    <>
+      <ThemedText variant="secondary" tone="neutral">
+        Your streak and your {CHART_WEEK_COUNT}-week chart begin with your first scan.
+      </ThemedText>
+      <ActionButton
+        label="Scan your fridge"
+        icon={ScanLine}
+        onPress={() => router.navigate('/scan')}
+      />
+    </>
   );
 }
 
@@ -80,25 +102,13 @@ export function FreshScoreCard({ progress }: { progress: Progress }): ReactNode 
           </ThemedText>
           <ThemedText variant="secondary" tone="neutral">
             {hasOutcomes
-              ? `${usedCount} used · ${discardedCount} discarded`
+              ? `${usedCount} used${isStacked ? '\n' : ' · '}${discardedCount} discarded`
               : 'Starts at 50 and grows as you use food up.'}
           </ThemedText>
           {hasOutcomes && change !== undefined && <ChangeTag change={change} />}
         </View>
       </View>
-      {scanCount > 0 && <WeeklyChart weeklyScores={weeklyScores} />}
-      <ThemedText variant={scanCount > 0 ? 'caption' : 'secondary'} tone="neutral">
-        {scanCount > 0
-          ? `The share of food used, not discarded, in ${FRESH_SCORE_DAYS} days.`
-          : `Your streak and your ${CHART_WEEK_COUNT}-week chart begin with your first scan.`}
-      </ThemedText>
-      {scanCount === 0 && (
-        <ActionButton
-          label="Scan your fridge"
-          icon={ScanLine}
-          onPress={() => router.navigate('/scan')}
-        />
-      )}
+      {scanCount > 0 ? <WeeklyChart weeklyScores={weeklyScores} /> : <FirstScanPrompt />}
     </Card>
   );
 }

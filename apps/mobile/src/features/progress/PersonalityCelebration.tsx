@@ -1,3 +1,4 @@
+import { useIsFocused } from 'expo-router';
 import { useEffect, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import Animated, { ZoomIn } from 'react-native-reanimated';
@@ -5,7 +6,7 @@ import { ActionButton } from '../../components/ActionButton';
 import { EmptyState } from '../../components/EmptyState';
 import { playLightHaptic } from '../../components/haptics';
 import { Sheet } from '../../components/Sheet';
-import { UNLOCK_SCAN_COUNT, type PersonalityType } from '../../domain/progress/personality';
+import type { PersonalityType } from '../../domain/progress/personality';
 import { useAction } from '../../store/hooks';
 import { markPersonalityCelebrated } from '../../store/progress/personality';
 import { MOTION_DURATION_MS } from '../../theme/metrics';
@@ -17,6 +18,8 @@ export function PersonalityCelebration({ type }: { type: PersonalityType }): Rea
   const markCelebrated = useAction(markPersonalityCelebrated);
   // Closing does not wait for the write: a full disk must not trap the user in the sheet.
   const [isOpen, setIsOpen] = useState(true);
+  // A modal would stay on top of the tab that a notification opens.
+  const isFocused = useIsFocused();
   const { title, summary, illustration } = PERSONALITY_DESCRIPTIONS[type];
 
   useEffect(playLightHaptic, []);
@@ -26,13 +29,12 @@ export function PersonalityCelebration({ type }: { type: PersonalityType }): Rea
     void markCelebrated();
   }
 
-  if (!isOpen) return null;
+  if (!isOpen || !isFocused) return null;
   return (
     <Sheet
       title="Personality unlocked"
-      subtitle={`${UNLOCK_SCAN_COUNT} scans in, Pip knows your fridge.`}
       onClose={closeSheet}
-      footer={<ActionButton label="See my card" onPress={closeSheet} />}
+      footer={<ActionButton label="See my progress" onPress={closeSheet} />}
     >
       <View>
         <Animated.View entering={ZoomIn.duration(MOTION_DURATION_MS)}>

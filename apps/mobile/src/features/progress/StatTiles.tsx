@@ -47,7 +47,11 @@ export function StatTiles({ streakDays, scanCount }: StatTilesProps): ReactNode 
         value={formatCount(streakDays, 'day')}
         name="Waste-free streak"
       />
-      <StatTile illustration="camera" value={String(scanCount)} name="Scans" />
+      <StatTile
+        illustration="camera"
+        value={String(scanCount)}
+        name={scanCount === 1 ? 'Scan' : 'Scans'}
+      />
     </View>
   );
 }

@@ -70,7 +70,7 @@ function updateSession(
 
 /** Ignores a `stepIndex` that is out of range, as after a swipe past the last step. */
 export function goToStep(context: AppContext, stepIndex: number): Promise<void> {
-  return updateSession(context, (session) => selectStep(session, stepIndex));
+  return updateSession(context, (session, now) => selectStep(session, stepIndex, now));
 }
 
 export function controlTimer(
