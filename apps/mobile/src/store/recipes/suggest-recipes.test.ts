@@ -1,0 +1,336 @@
+import { findRecipeViolations } from '@crisper/shared';
+import { describe, expect, it, vi } from 'vitest';
+import { createRecipe } from '../../../../../dev/fixtures/recipes';
+import { createFoodItem, createProfile } from '../../../../../dev/fixtures/records';
+import { createTestContext } from '../../../../../dev/testing/create-test-context';
+import { profiles, recipes, recipeSets } from '../../database/schema';
+import { commit } from '../commit';
+import { resolveItems } from '../items';
+import { updateProfile } from '../profile';
+import { cancelAllRequests } from '../requests';
+import { loadIdeas } from './load-ideas';
+import { toggleSavedRecipe } from './saved-recipes';
+import { suggestQuickRecipes, suggestRecipes } from './suggest-recipes';
+
+const spinach = createFoodItem({ name: 'Spinach', daysLeft: 1 });
+const carrots = createFoodItem({ name: 'Carrots', daysLeft: 8 });
+const pastEstimateBananas = createFoodItem({ name: 'Bananas', daysLeft: 0 });
+const REGENERATION = { isRegeneration: true };
+
+async function createKitchen(profileFields = {}, foodItems = [spinach, carrots]) {
+  const context = await createTestContext({ profiles: [createProfile(profileFields)], foodItems });
+  const { apiClient, clock } = context.services;
+  const readIdeas = (options = {}) =>
+    context.database.read((connection) => loadIdeas(connection, clock.getMoment(), options));
+  return {
+    context,
+    apiClient,
+    sendRequest: vi.spyOn(apiClient, 'suggestRecipes'),
+    readIdeas,
+    readRecipes: async (options) => (await readIdeas(options)).recipeSet?.recipes,
+    readCount: async () => (await readIdeas()).day.regenerationCount,
+    readRows: (table) => context.database.read((connection) => connection.select().from(table)),
+  };
+}
+
+function createReply(...ingredientNames) {
+  return ingredientNames.map((name, index) =>
+    createRecipe({
+      title: `Supper ${index + 1}`,
+      dietTags: ['vegan'],
+      ingredients: ['spinach', name].map((ingredientName) => ({ name: ingredientName, qty: '1' })),
+      steps: [{ text: 'Cook until tender.' }],
+    }),
+  );
+}
+
+const listSources = (recipeList) => recipeList.map((recipe) => recipe.source);
+const THREE_TEMPLATES = ['template', 'template', 'template'];
+
+describe('the request', () => {
+  it('carries the picked items and the Profile', async () => {
+    const profile = { diets: ['vegan'], avoidedIngredients: ['nuts'], householdSize: 4 };
+    const { context, sendRequest } = await createKitchen(profile);
+
+    await suggestRecipes(context, { featuredItemId: carrots.id });
+
+    expect(sendRequest.mock.calls[0][0]).toEqual({
+      ...profile,
+      cookingStyle: 'quick',
+      itemNames: ['Carrots', 'Spinach'],
+    });
+  });
+
+  it('is not repeated while the pick and the Profile are unchanged', async () => {
+    const { context, sendRequest } = await createKitchen();
+    await suggestRecipes(context, { featuredItemId: carrots.id });
+    await updateProfile(context, { alertTime: '09:00' });
+
+    await suggestRecipes(context);
+
+    expect(sendRequest).toHaveBeenCalledTimes(1);
+  });
+
+  it('is needed again when a picked item is used', async () => {
+    const { context, readIdeas } = await createKitchen();
+    await suggestRecipes(context);
+
+    await resolveItems(context, [spinach.id], 'used');
+
+    expect((await readIdeas()).needsRequest).toBe(true);
+  });
+
+  it('gives new titles on a regeneration', async () => {
+    const { context, readIdeas } = await createKitchen();
+    await suggestRecipes(context);
+
+    await suggestRecipes(context, REGENERATION);
+
+    expect(new Set((await readIdeas()).recentTitles).size).toBe(6);
+  });
+});
+
+describe('the diet check on the device', () => {
+  it.each([
+    ['is tagged vegan and lists honey', 'honey', ['vegan']],
+    ['lists bleach', 'bleach', []],
+  ])('replaces a recipe that %s', async (_title, ingredientName, diets) => {
+    const { context, apiClient, readRecipes } = await createKitchen({ diets });
+    apiClient.replies.recipes = createReply(ingredientName, 'rice', 'lentils');
+
+    await suggestRecipes(context);
+
+    expect(await readRecipes()).toMatchObject([
+      { title: 'Supper 2' },
+      { title: 'Supper 3' },
+      { source: 'template' },
+    ]);
+  });
+
+  it('keeps vegan ingredients that sound like animal products', async () => {
+    const { context, apiClient, readRecipes } = await createKitchen({ diets: ['vegan'] });
+    apiClient.replies.recipes = createReply('eggplant', 'oat milk', 'peanut butter');
+
+    await suggestRecipes(context);
+
+    expect(listSources(await readRecipes())).toEqual(['model', 'model', 'model']);
+  });
+
+  it('derives the tags from the ingredients', async () => {
+    const { context, apiClient, readRecipes } = await createKitchen();
+    apiClient.replies.recipes = createReply('butter', 'rice', 'lentils');
+
+    await suggestRecipes(context);
+
+    expect((await readRecipes())[0].dietTags).toEqual(['vegetarian', 'gluten_free']);
+  });
+
+  it('hides a stored set that a changed Profile rules out', async () => {
+    const { context, apiClient, readRecipes } = await createKitchen();
+    apiClient.replies.recipes = createReply('bacon', 'rice', 'lentils');
+    await suggestRecipes(context);
+
+    await updateProfile(context, { diets: ['vegetarian'] });
+
+    expect(await readRecipes()).toBeUndefined();
+  });
+
+  it('replaces that set while offline', async () => {
+    const { context, apiClient, readRecipes } = await createKitchen();
+    apiClient.replies.recipes = createReply('bacon', 'rice', 'lentils');
+    await suggestRecipes(context);
+    await updateProfile(context, { diets: ['vegan'] });
+    apiClient.faults.failure = 'offline';
+
+    await suggestRecipes(context);
+
+    const violations = (await readRecipes()).map((recipe) =>
+      findRecipeViolations(recipe, { diets: ['vegan'] }),
+    );
+    expect(violations).toEqual([[], [], []]);
+  });
+});
+
+describe('a failed request', () => {
+  it.each([
+    ['malformed', 2],
+    ['offline', 1],
+    ['unavailable', 1],
+  ])('that is %s is sent %i times in all', async (failure, expectedCount) => {
+    const { context, apiClient, sendRequest } = await createKitchen();
+    apiClient.faults.failure = failure;
+
+    expect(await suggestRecipes(context)).toBe(failure);
+    expect(sendRequest).toHaveBeenCalledTimes(expectedCount);
+  });
+
+  it('succeeds when the retry is well formed', async () => {
+    const { context, sendRequest, readRecipes } = await createKitchen();
+    sendRequest.mockResolvedValueOnce({ ok: true, data: { recipes: createReply('rice') } });
+
+    await suggestRecipes(context);
+
+    expect(listSources(await readRecipes())).toEqual(['model', 'model', 'model']);
+  });
+
+  it('leaves the last set on show', async () => {
+    const { context, apiClient, readRecipes } = await createKitchen();
+    await suggestRecipes(context);
+    const lastRecipes = await readRecipes();
+    await resolveItems(context, [carrots.id], 'used');
+    apiClient.faults.failure = 'offline';
+
+    await suggestRecipes(context);
+
+    expect(await readRecipes()).toEqual(lastRecipes);
+  });
+
+  it('gives three templates when there is no set', async () => {
+    const { context, apiClient, readRecipes } = await createKitchen();
+    apiClient.faults.failure = 'offline';
+
+    await suggestRecipes(context);
+
+    expect(listSources(await readRecipes())).toEqual(THREE_TEMPLATES);
+  });
+
+  it('gives templates when the last set lacks the featured item', async () => {
+    const { context, apiClient, readRecipes } = await createKitchen({}, [pastEstimateBananas]);
+    const options = { featuredItemId: pastEstimateBananas.id };
+    await suggestRecipes(context);
+    apiClient.faults.failure = 'offline';
+
+    await suggestRecipes(context, options);
+
+    expect((await readRecipes(options))[0]).toMatchObject({
+      source: 'template',
+      usesItemIds: [pastEstimateBananas.id],
+    });
+  });
+
+  it("is followed by the model's ideas when the connection returns", async () => {
+    const { context, apiClient, readRecipes } = await createKitchen();
+    apiClient.faults.failure = 'offline';
+    await suggestRecipes(context);
+    apiClient.faults.failure = undefined;
+
+    await suggestRecipes(context);
+
+    expect(listSources(await readRecipes())).toEqual(['model', 'model', 'model']);
+  });
+});
+
+describe('the daily limit', () => {
+  async function createKitchenAtLimit() {
+    const kitchen = await createKitchen();
+    for (let index = 0; index < 5; index += 1) await suggestRecipes(kitchen.context, REGENERATION);
+    kitchen.sendRequest.mockClear();
+    return kitchen;
+  }
+
+  it('counts and keeps a changed pick', async () => {
+    const { context, readIdeas } = await createKitchen();
+
+    await suggestRecipes(context, { ...REGENERATION, pickedItemIds: [carrots.id] });
+
+    expect(await readIdeas()).toMatchObject({
+      day: { regenerationCount: 1 },
+      pick: { items: [carrots] },
+      needsRequest: false,
+    });
+  });
+
+  it('does not count a failed regeneration', async () => {
+    const { context, apiClient, readCount } = await createKitchen();
+    apiClient.faults.failure = 'timeout';
+
+    await suggestRecipes(context, REGENERATION);
+
+    expect(await readCount()).toBe(0);
+  });
+
+  it('refuses a sixth regeneration without a request', async () => {
+    const { context, sendRequest } = await createKitchenAtLimit();
+
+    await suggestRecipes(context, REGENERATION);
+
+    expect(sendRequest).not.toHaveBeenCalled();
+  });
+
+  it('neither refuses nor counts a featured item', async () => {
+    const { context, sendRequest, readCount } = await createKitchenAtLimit();
+
+    await suggestRecipes(context, { featuredItemId: carrots.id });
+
+    expect(sendRequest).toHaveBeenCalledTimes(1);
+    expect(await readCount()).toBe(5);
+  });
+
+  it.each([
+    [1, 0],
+    [-1, 5],
+  ])('has, when the date moves by %i, a count of %i', async (dayCount, expectedCount) => {
+    const { context, readCount } = await createKitchenAtLimit();
+
+    context.services.clock.advanceDays(dayCount);
+
+    expect(await readCount()).toBe(expectedCount);
+  });
+});
+
+describe('a request in flight', () => {
+  async function startSlowRequest(options) {
+    const kitchen = await createKitchen();
+    kitchen.apiClient.faults.delayMs = 30_000;
+    const outcome = suggestRecipes(kitchen.context, options);
+    await vi.waitFor(() => expect(kitchen.sendRequest).toHaveBeenCalled());
+    return { ...kitchen, outcome };
+  }
+
+  it('gives way to quick ideas, which are not counted', async () => {
+    const { context, outcome, readRecipes, readCount } = await startSlowRequest(REGENERATION);
+
+    await suggestQuickRecipes(context, REGENERATION);
+
+    expect(await outcome).toBe('cancelled');
+    expect(listSources(await readRecipes())).toEqual(THREE_TEMPLATES);
+    expect(await readCount()).toBe(0);
+  });
+
+  it('writes nothing after it is cancelled', async () => {
+    const { context, outcome, readRows } = await startSlowRequest();
+
+    cancelAllRequests(context);
+    await outcome;
+
+    expect(await readRows(recipes)).toEqual([]);
+  });
+
+  it.each([
+    ['reply', { ok: true, data: { recipes: createReply('rice', 'lentils', 'peas') } }],
+    ['failure', { ok: false, failure: 'offline' }],
+  ])('writes nothing for a %s that follows the deletion of the Profile', async (_title, result) => {
+    const { context, sendRequest, readRows } = await createKitchen();
+    sendRequest.mockImplementation(async () => {
+      await commit(context, (connection) => connection.update(profiles).set({ id: 'new-profile' }));
+      return result;
+    });
+
+    await suggestRecipes(context);
+
+    expect(await readRows(recipeSets)).toEqual([]);
+  });
+});
+
+it('keeps six sets and the saved recipes, however many sets are made', async () => {
+  const { context, readRecipes, readRows } = await createKitchen();
+  await suggestRecipes(context);
+  const [savedRecipe] = await readRecipes();
+  await toggleSavedRecipe(context, savedRecipe);
+
+  for (let index = 0; index < 8; index += 1) await suggestQuickRecipes(context, REGENERATION);
+
+  const rows = await readRows(recipes);
+  expect(rows).toHaveLength(6 * 3 + 1);
+  expect(rows).toContainEqual({ ...savedRecipe, saved: true });
+});
