@@ -3,6 +3,18 @@ import { createFoodItem } from '../dev/fixtures/records';
 import { pressControl, seedRecords, waitForText } from './support/app-actions';
 import { it } from './support/browser-test';
 
+async function goToLastStep(page) {
+  const position = await page
+    .getByText(/^Step 1 of \d+$/)
+    .filter({ visible: true })
+    .textContent();
+  const stepCount = Number(position.split(' ').pop());
+  for (let stepNumber = 2; stepNumber <= stepCount; stepNumber += 1) {
+    await pressControl(page, 'Next');
+    await waitForText(page, `Step ${stepNumber} of ${stepCount}`);
+  }
+}
+
 it('marks an item used by cooking a recipe that Home leads to', async ({ page }) => {
   await seedRecords(page, { foodItems: [createFoodItem({ name: 'Spinach', daysLeft: 1 })] });
 
@@ -12,10 +24,11 @@ it('marks an item used by cooking a recipe that Home leads to', async ({ page })
     .first()
     .click();
   await pressControl(page, 'Start cooking');
-  await waitForText(page, /^Step 1 of/);
-  const nextButton = page.getByRole('button', { name: /^Next/ });
-  while (await nextButton.isVisible()) await nextButton.click();
+  await goToLastStep(page);
   await pressControl(page, 'Finish');
+  await pressControl(page, 'Finish cooking');
 
-  expect(await page.evaluate(() => devControls.context.store.getState().activeItems)).toEqual([]);
+  await expect
+    .poll(() => page.evaluate(() => devControls.context.store.getState().activeItems))
+    .toEqual([]);
 });

@@ -40,7 +40,7 @@ export const captureIdeas: Scenario = async (page, capture) => {
   await pressControl(page, 'Back');
   await setApiFaults(page, { failure: 'offline' });
   await pressControl(page, 'Regenerate');
-  await scrollToText(page, 'These are your last ideas.');
+  await waitForText(page, 'These are your last ideas.');
   await capture('recipes-offline');
   await setApiFaults(page, {});
   for (let leftCount = 4; leftCount >= 0; leftCount -= 1) {
@@ -104,6 +104,7 @@ export const captureWarnings: Scenario = async (page, capture) => {
 
 export const captureTooFewRecipes: Scenario = async (page, capture) => {
   await seedRecords(page, { profiles: [createProfile({ avoidedIngredients: ['nuts', 'the'] })] });
+  await setApiFaults(page, { failure: 'refused' });
   await navigateTo(page, '/recipes');
   await waitForText(page, 'Open Settings');
   await capture('recipes-too-few');

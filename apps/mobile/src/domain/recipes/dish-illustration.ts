@@ -2,6 +2,7 @@ import { foldText, type FoodIllustration } from '@crisper/shared';
 
 /** The first match wins, so a kind of dish comes before the foods that it may contain. */
 const DISH_PATTERNS: [FoodIllustration, RegExp][] = [
+  ['watermelon', /\bfruit salad\b/],
   ['green-salad', /\b(salad|slaw|coleslaw|tabbouleh)s?\b/],
   ['pot-of-food', /\b(soup|stew|chowder|minestrone|casserole|tagine|broth|braised|hotpot)s?\b/],
   ['curry-rice', /\b(curry|dal|dhal|korma|masala|biryani)\b/],

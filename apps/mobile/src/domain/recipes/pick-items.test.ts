@@ -4,7 +4,12 @@ import { TEST_DATE, TEST_TIME } from '../../../../../dev/fixtures/time';
 import { pickItems } from './pick-items';
 
 function pickNames(activeItems, options = {}) {
-  const pick = pickItems({ activeItems, restrictions: { diets: [] }, today: TEST_DATE, ...options });
+  const pick = pickItems({
+    activeItems,
+    restrictions: { diets: [] },
+    today: TEST_DATE,
+    ...options,
+  });
   return pick.items.map((item) => item.name);
 }
 

@@ -1,3 +1,4 @@
+import { formatItemName } from '@crisper/shared';
 import Info from 'lucide-react-native/icons/info';
 import type { ReactNode } from 'react';
 import { ActionButton } from '../../components/ActionButton';
@@ -23,24 +24,23 @@ export function FeaturedItemCallouts({ ideas }: { ideas: RecipeIdeas }): ReactNo
   if (featuredItemId === undefined) return null;
   if (item?.status !== 'active') {
     return (
-      <InfoLine>{`Your fridge no longer has ${item ? `the ${item.name}` : 'that item'}, so here are other ideas.`}</InfoLine>
+      <InfoLine>{`Your fridge no longer has ${item ? `the ${formatItemName(item.name)}` : 'that item'}, so here are other ideas.`}</InfoLine>
     );
   }
 
+  const name = formatItemName(item.name);
   const exclusion = findExclusion(item, profile, today);
   switch (exclusion) {
     case 'not_food':
-      return <InfoLine>{`No recipes for ${item.name}: that isn't food.`}</InfoLine>;
+      return <InfoLine>{`No recipes for ${name}: that isn't food.`}</InfoLine>;
     case 'off_diet':
-      return (
-        <InfoLine>{`Your diet rules out the ${item.name}, so here are other ideas.`}</InfoLine>
-      );
+      return <InfoLine>{`Your diet rules out the ${name}, so here are other ideas.`}</InfoLine>;
     case 'spoiled':
     case 'expired':
       return (
         <Callout
           tone="use_today"
-          title={`No recipes for the ${item.name}`}
+          title={`No recipes for the ${name}`}
           message={`${SAFETY_REASONS[exclusion]} Here are other ideas.`}
         >
           <ActionButton
@@ -57,10 +57,10 @@ export function FeaturedItemCallouts({ ideas }: { ideas: RecipeIdeas }): ReactNo
   return (
     <>
       {listCautions(item, profile, today).map((caution) => (
-        <ItemCautionCallout key={caution} name={item.name} caution={caution} />
+        <ItemCautionCallout key={caution} item={item} caution={caution} />
       ))}
       {recipeSet && lacksFeaturedItem(recipeSet, pick) && (
-        <InfoLine>{`Pip found no recipe for the ${item.name}, so here are other ideas.`}</InfoLine>
+        <InfoLine>{`Pip found no recipe for the ${name}, so here are other ideas.`}</InfoLine>
       )}
     </>
   );

@@ -1,14 +1,17 @@
+import { formatItemName } from '@crisper/shared';
 import Snowflake from 'lucide-react-native/icons/snowflake';
 import type { ReactNode } from 'react';
 import { Callout } from '../../components/Callout';
+import type { FoodItem } from '../../domain/items/food-item';
 import type { ItemCaution } from '../../domain/recipes/item-concerns';
 
 interface ItemCautionCalloutProps {
-  name: string;
+  item: FoodItem;
   caution: ItemCaution;
 }
 
-export function ItemCautionCallout({ name, caution }: ItemCautionCalloutProps): ReactNode {
+export function ItemCautionCallout({ item, caution }: ItemCautionCalloutProps): ReactNode {
+  const name = formatItemName(item.name);
   switch (caution) {
     case 'past_estimate':
       return (

@@ -98,7 +98,7 @@ export function ItemPickerSheet({ ideas, onApply, onClose }: ItemPickerSheetProp
   return (
     <Sheet
       title="Cook with"
-      subtitle={`${selectedIds.length} of ${MAX_RECIPE_ITEM_COUNT} picked${isFull ? '. Untick one to swap it.' : ''}`}
+      subtitle={`${selectedIds.length} of ${MAX_RECIPE_ITEM_COUNT} picked${isFull ? ' · untick to swap' : ''}`}
       onClose={onClose}
       hasUnsavedInput={isChanged}
       footer={
@@ -110,7 +110,7 @@ export function ItemPickerSheet({ ideas, onApply, onClose }: ItemPickerSheetProp
           />
           {!isAtLimit && (
             <ThemedText variant="caption" tone="neutral" isCentred>
-              {`Counts as a regeneration · ${countRegenerationsLeft(day)} left today`}
+              {`Uses 1 of ${countRegenerationsLeft(day)} left today`}
             </ThemedText>
           )}
         </>

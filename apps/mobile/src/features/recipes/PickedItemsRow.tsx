@@ -65,6 +65,6 @@ export function PickedItemsRow({ pick, onChange }: PickedItemsRowProps): ReactNo
 
 const styles = StyleSheet.create({
   // The chips scroll to the edge of the screen, and their hit slop stays inside the row.
-  row: { marginHorizontal: -spacing.lg, marginVertical: -spacing.xs },
+  row: { flexGrow: 0, marginHorizontal: -spacing.lg, marginVertical: -spacing.xs },
   chips: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingVertical: spacing.xs },
 });

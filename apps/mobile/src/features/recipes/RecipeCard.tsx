@@ -1,3 +1,4 @@
+import { formatItemName } from '@crisper/shared';
 import { router } from 'expo-router';
 import BookOpen from 'lucide-react-native/icons/book-open';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
@@ -42,7 +43,7 @@ export function RecipeCard({ recipe, isOffDiet }: RecipeCardProps): ReactNode {
   const { diets } = useAppState(selectProfile);
 
   const facts = `${formatMinutes(recipe.minutes)} · serves ${recipe.servings}`;
-  const usage = `Uses ${recipe.usedItemNames.join(', ').toLowerCase() || 'cupboard staples'}`;
+  const usage = `Uses ${recipe.usedItemNames.map(formatItemName).join(', ') || 'cupboard staples'}`;
   const dietLabels = orderDietTags(isOffDiet ? [] : recipe.dietTags, diets)
     .slice(0, Math.max(MAX_TAG_COUNT, diets.length))
     .map((diet) => DIET_OPTIONS[diet].title);
@@ -116,8 +117,8 @@ const useStyles = createStylesHook((colors) => ({
   },
   stackedContent: { flexDirection: 'column' },
   texts: { gap: 2, paddingVertical: spacing.xs },
-  textsBesidePicture: { flex: 1, justifyContent: 'center' },
-  title: { marginRight: spacing.xxl },
+  textsBesidePicture: { flex: 1 },
+  title: { marginRight: spacing.xxl, marginBottom: 'auto' },
   facts: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs, marginTop: 2 },
   tags: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.xs, marginTop: spacing.xs },
   saveButton: { position: 'absolute', top: 2, right: 0 },

@@ -5,12 +5,12 @@ import BookOpen from 'lucide-react-native/icons/book-open';
 import Clock from 'lucide-react-native/icons/clock';
 import { useMemo, useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { ActionButton } from '../../components/ActionButton';
 import { Card } from '../../components/Card';
 import { ChipRow } from '../../components/ChoiceChip';
 import { Footnote } from '../../components/Footnote';
 import { navigateBack } from '../../components/navigation';
 import { DIET_OPTIONS } from '../../components/profile/profile-options';
+import { RoundButton } from '../../components/RoundButton';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { ScreenLayout } from '../../components/ScreenLayout';
 import { Stepper } from '../../components/Stepper';
@@ -25,7 +25,7 @@ import { radius, spacing } from '../../theme/metrics';
 import { DishPicture } from './DishPicture';
 import { IngredientSections } from './IngredientSections';
 import { MethodSection } from './MethodSection';
-import { COOKBOOK_NAME, formatMinutes, orderDietTags } from './recipe-wording';
+import { COOKBOOK_NAME, describeSaveAction, formatMinutes, orderDietTags } from './recipe-wording';
 import { RecipeWarnings } from './RecipeWarnings';
 import { StartCookingButton } from './StartCookingButton';
 
@@ -50,11 +50,10 @@ export function RecipeView({ recipe, violations, session }: RecipeDetails): Reac
     <ScreenLayout
       header={
         <ScreenHeader title="Recipe" onBack={navigateBack}>
-          <ActionButton
-            isSmall
-            variant={recipe.saved ? 'tonal' : 'outlined'}
+          <RoundButton
+            label={describeSaveAction(recipe)}
             icon={recipe.saved ? BookmarkCheck : Bookmark}
-            label={recipe.saved ? 'Saved' : 'Save'}
+            variant={recipe.saved ? 'tonal' : 'outlined'}
             onPress={() => toggleSaved(recipe)}
           />
         </ScreenHeader>
@@ -80,7 +79,7 @@ export function RecipeView({ recipe, violations, session }: RecipeDetails): Reac
           <Tag label={COOKBOOK_NAME} tone="neutral" icon={BookOpen} />
         )}
       </ChipRow>
-      <Footnote>AI-made, so check labels for allergens and cook food through.</Footnote>
+      <Footnote>Written by AI. Check labels for allergens.</Footnote>
 
       <Card style={styles.servings}>
         <ThemedText variant="bodyStrong">Servings</ThemedText>

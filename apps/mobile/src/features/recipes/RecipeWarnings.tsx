@@ -1,3 +1,4 @@
+import { formatItemName } from '@crisper/shared';
 import type { ReactNode } from 'react';
 import { Callout } from '../../components/Callout';
 import type { IngredientStock } from '../../domain/recipes/ingredient-stock';
@@ -23,7 +24,7 @@ export function RecipeWarnings({ violations, stock }: RecipeWarningsProps): Reac
         <Callout
           tone="use_today"
           title="This recipe doesn't fit your diet"
-          message={`It has ${violations.join(', ')}.`}
+          message={`It has ${violations.map(formatItemName).join(', ')}.`}
         />
       )}
       {stock.unsafeItems.map((item) => {
@@ -33,7 +34,7 @@ export function RecipeWarnings({ violations, stock }: RecipeWarningsProps): Reac
             <Callout
               key={item.id}
               tone="use_today"
-              title={`Replace the ${item.name} before you cook`}
+              title={`Replace the ${formatItemName(item.name)} before you cook`}
               message={SAFETY_REASONS[exclusion]}
             />
           )
@@ -41,7 +42,7 @@ export function RecipeWarnings({ violations, stock }: RecipeWarningsProps): Reac
       })}
       {stockedItems.flatMap((item) =>
         listCautions(item, profile, today).map((caution) => (
-          <ItemCautionCallout key={`${item.id}-${caution}`} name={item.name} caution={caution} />
+          <ItemCautionCallout key={`${item.id}-${caution}`} item={item} caution={caution} />
         )),
       )}
     </>

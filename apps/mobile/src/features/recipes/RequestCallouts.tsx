@@ -1,16 +1,16 @@
 import { router } from 'expo-router';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
-import Sparkles from 'lucide-react-native/icons/sparkles';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { ActionButton } from '../../components/ActionButton';
 import { Callout } from '../../components/Callout';
+import { EmptyState } from '../../components/EmptyState';
 import { Pip } from '../../components/Pip';
 import { ThemedText } from '../../components/ThemedText';
 import type { RecipeSet } from '../../domain/recipes/recipe-set';
 import type { ApiFailure } from '../../services/api/api-client';
-import { createStylesHook } from '../../theme/hooks';
+import { createStylesHook, useIsStacked } from '../../theme/hooks';
 import { radius, sizes, spacing } from '../../theme/metrics';
 import { COOKBOOK_NAME } from './recipe-wording';
 
@@ -34,18 +34,19 @@ function QuickIdeasButton({ onShowQuickIdeas }: QuickIdeasProps): ReactNode {
     <ActionButton
       isSmall
       variant="outlined"
-      icon={Sparkles}
       label="Show quick ideas"
       onPress={onShowQuickIdeas}
+      style={useStyles().button}
     />
   );
 }
 
 export function PendingCallout(props: QuickIdeasProps): ReactNode {
   const styles = useStyles();
+  const isStacked = useIsStacked();
   return (
     <View aria-live="polite" style={styles.pending}>
-      <Pip size={sizes.touchTarget + spacing.lg} expression="thinking" />
+      {!isStacked && <Pip size={sizes.touchTarget + spacing.lg} expression="thinking" />}
       <View style={styles.pendingContent}>
         <ThemedText variant="secondaryStrong" tone="primary">
           Pip is thinking up recipes…
@@ -60,20 +61,24 @@ interface FailureCalloutProps extends QuickIdeasProps {
   failure: ApiFailure;
   /** The set that shows in place of a new one. */
   recipeSet: RecipeSet | undefined;
+  isRegeneration: boolean;
   onRetry(): void;
 }
 
 function describeShownSet(recipeSet: RecipeSet | undefined): string {
-  if (!recipeSet?.recipes.length) return 'Please try again.';
+  if (!recipeSet) return 'Please try again.';
   return recipeSet.isFallback ? `These are from ${COOKBOOK_NAME}.` : 'These are your last ideas.';
 }
 
 export function FailureCallout({
   failure,
   recipeSet,
+  isRegeneration,
   onRetry,
   onShowQuickIdeas,
 }: FailureCalloutProps): ReactNode {
+  // Quick ideas would be the very templates that already show.
+  const isCookbookShown = recipeSet?.isFallback && !isRegeneration;
   return (
     <Callout
       tone="use_soon"
@@ -82,29 +87,24 @@ export function FailureCallout({
       message={describeShownSet(recipeSet)}
     >
       <ActionButton isSmall variant="outlined" label="Retry" onPress={onRetry} />
-      <QuickIdeasButton onShowQuickIdeas={onShowQuickIdeas} />
+      {!isCookbookShown && <QuickIdeasButton onShowQuickIdeas={onShowQuickIdeas} />}
     </Callout>
   );
 }
 
-export function TooFewRecipesCallout({
+export function TooFewRecipesMessage({
   avoidedIngredients,
 }: {
   avoidedIngredients: string[];
 }): ReactNode {
   return (
-    <Callout
-      tone="use_soon"
-      title="Your ingredients to avoid rule out most recipes"
-      message={`You avoid: ${avoidedIngredients.join(', ')}. Remove any word that nearly every recipe has.`}
+    <EmptyState
+      expression="concerned"
+      title="Too few recipes fit"
+      message={`Your ingredients to avoid are: ${avoidedIngredients.join(', ')}. Remove any word that nearly every recipe has.`}
     >
-      <ActionButton
-        isSmall
-        variant="outlined"
-        label="Open Settings"
-        onPress={() => router.navigate('/settings')}
-      />
-    </Callout>
+      <ActionButton label="Open Settings" onPress={() => router.navigate('/settings')} />
+    </EmptyState>
   );
 }
 
@@ -117,5 +117,6 @@ const useStyles = createStylesHook((colors) => ({
     borderRadius: radius.control,
     backgroundColor: colors.tones.primary.container,
   },
+  button: { maxWidth: '100%' },
   pendingContent: { flex: 1, alignItems: 'flex-start', gap: spacing.sm },
 }));

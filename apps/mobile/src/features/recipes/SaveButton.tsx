@@ -7,6 +7,7 @@ import { useAction } from '../../store/hooks';
 import { toggleSavedRecipe } from '../../store/recipes/saved-recipes';
 import { useColors } from '../../theme/hooks';
 import { sizes } from '../../theme/metrics';
+import { describeSaveAction } from './recipe-wording';
 
 interface SaveButtonProps {
   recipe: Recipe;
@@ -19,7 +20,7 @@ export function SaveButton({ recipe, style }: SaveButtonProps): ReactNode {
   const toggleSaved = useAction(toggleSavedRecipe);
   return (
     <Touchable
-      label={recipe.saved ? `Remove ${recipe.title} from saved` : `Save ${recipe.title}`}
+      label={describeSaveAction(recipe)}
       onPress={() => toggleSaved(recipe)}
       style={[styles.button, style]}
     >

@@ -1,5 +1,6 @@
 import type { Diet } from '@crisper/shared';
 import type { SafetyExclusion } from '../../domain/recipes/item-concerns';
+import type { Recipe } from '../../domain/recipes/recipe';
 
 export const COOKBOOK_NAME = "Pip's cookbook";
 
@@ -9,6 +10,10 @@ export const SAFETY_REASONS: Record<SafetyExclusion, string> = {
 };
 
 const MINUTES_PER_HOUR = 60;
+
+export function describeSaveAction({ title, saved }: Recipe): string {
+  return saved ? `Remove ${title} from saved` : `Save ${title}`;
+}
 
 /** "20 min", "1 h", "2 h 15 min". */
 export function formatMinutes(totalMinutes: number): string {

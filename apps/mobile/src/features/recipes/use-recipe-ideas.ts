@@ -13,23 +13,26 @@ import {
 } from '../../store/recipes/suggest-recipes';
 import { useQuery, type Query } from '../../store/use-query';
 
-/** The latest request, while it is pending and after it has failed. */
+/** The latest request. */
 interface Attempt {
-  /** Identifies the date, pick and Profile that it was made for. */
-  inputKey: string;
+  /** What the screen showed when it started. */
+  ideas: RecipeIdeas;
   options: SuggestionOptions;
+  isFinished?: boolean;
   failure?: ApiFailure;
 }
 
 interface RecipeIdeasState {
   ideas: RecipeIdeas | undefined;
   isPending: boolean;
+  isRegeneration: boolean;
   failure: ApiFailure | undefined;
   regenerate(pickedItemIds?: string[]): void;
   retry(): void;
   showQuickIdeas(): void;
 }
 
+/** Identifies the date, pick and Profile. */
 function createInputKey({ day, pick, profile }: RecipeIdeas): string {
   const itemIds = pick.items.map((item) => item.id);
   return JSON.stringify([day.date, itemIds, pick.featuredItem?.id, createProfileKey(profile)]);
@@ -55,7 +58,6 @@ function useCurrentIdeas(featuredItemId: string | undefined): RecipeIdeas | unde
 export function useRecipeIdeas(featuredItemId: string | undefined): RecipeIdeasState {
   const isFocused = useIsFocused();
   const ideas = useCurrentIdeas(featuredItemId);
-  const inputKey = ideas ? createInputKey(ideas) : '';
   const [attempt, setAttempt] = useState<Attempt>();
 
   const runAttempt = useAction(
@@ -66,32 +68,38 @@ export function useRecipeIdeas(featuredItemId: string | undefined): RecipeIdeasS
       try {
         failure = await suggest(context, started.options);
       } finally {
-        const finished = failure && { ...started, failure };
+        const finished = { ...started, isFinished: true, failure };
         setAttempt((latest) => (latest === started ? finished : latest));
       }
     }, []),
   );
 
   const isPending =
-    attempt !== undefined && !attempt.failure && attempt.options.featuredItemId === featuredItemId;
-  const failure = attempt?.inputKey === inputKey ? attempt.failure : undefined;
-  const shouldRequest = isFocused && ideas?.needsRequest === true && !isPending && !failure;
+    attempt !== undefined &&
+    !attempt.isFinished &&
+    attempt.options.featuredItemId === featuredItemId;
+  const hasSameInput = attempt && ideas && createInputKey(attempt.ideas) === createInputKey(ideas);
+  const failure = hasSameInput ? attempt.failure : undefined;
+  // The query runs again after an attempt has stored its set; until then `needsRequest` is stale.
+  const mayRequest = isFocused && !isPending && !failure && attempt?.ideas !== ideas;
 
   useEffect(() => {
-    if (shouldRequest) void runAttempt(suggestRecipes, { inputKey, options: { featuredItemId } });
-  }, [shouldRequest, inputKey, featuredItemId, runAttempt]);
+    if (!mayRequest || !ideas?.needsRequest) return;
+    void runAttempt(suggestRecipes, { ideas, options: { featuredItemId: ideas.featuredItemId } });
+  }, [mayRequest, ideas, runAttempt]);
 
-  const options = { ...attempt?.options, featuredItemId };
+  function startAttempt(suggest: typeof suggestRecipes, options?: SuggestionOptions): void {
+    if (ideas) void runAttempt(suggest, { ideas, options: { ...options, featuredItemId } });
+  }
+
   return {
     ideas,
     isPending,
+    isRegeneration: attempt?.options.isRegeneration === true,
     failure,
     regenerate: (pickedItemIds) =>
-      runAttempt(suggestRecipes, {
-        inputKey,
-        options: { featuredItemId, pickedItemIds, isRegeneration: true },
-      }),
-    retry: () => runAttempt(suggestRecipes, { inputKey, options }),
-    showQuickIdeas: () => runAttempt(suggestQuickRecipes, { inputKey, options }),
+      startAttempt(suggestRecipes, { pickedItemIds, isRegeneration: true }),
+    retry: () => startAttempt(suggestRecipes, attempt?.options),
+    showQuickIdeas: () => startAttempt(suggestQuickRecipes, attempt?.options),
   };
 }
