@@ -10,6 +10,8 @@ import { useAction, useAppState } from '../../../apps/mobile/src/store/hooks';
 import type { ApiFaults } from '../../fakes/api-faults';
 import type { DevControls } from '../../fakes/dev-controls';
 import type { DevServices } from '../dev-services';
+import { PendingNotifications } from './PendingNotifications';
+import { WidgetPreview } from './WidgetPreview';
 
 const FAULTS_BY_LABEL: Record<string, ApiFaults> = {
   Online: { failure: undefined, delayMs: 0 },
@@ -68,6 +70,8 @@ export function DevPanel({ controls, services, onClose }: DevPanelProps): ReactN
           if ((await loadDemoData()).ok) onClose();
         }}
       />
+      <WidgetPreview onOpen={onClose} />
+      <PendingNotifications onOpen={onClose} />
     </Sheet>
   );
 }

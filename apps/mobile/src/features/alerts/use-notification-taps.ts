@@ -3,7 +3,7 @@ import { useEffect } from 'react';
 import type { NotificationSubject } from '../../services/notifier/notifier';
 import { useServices } from '../../store/hooks';
 
-function openSubject(subject: NotificationSubject): void {
+export function openNotificationSubject(subject: NotificationSubject): void {
   if (subject.kind === 'timer') {
     // Moves an open Cooking Mode to the top of the stack, in place of adding a second one.
     router.navigate('/cooking', { dangerouslySingular: true });
@@ -16,5 +16,5 @@ function openSubject(subject: NotificationSubject): void {
 /** Opens the screen of each tapped notification, including the one that launched the app. */
 export function useNotificationTaps(): void {
   const { notifier } = useServices();
-  useEffect(() => notifier.subscribeToTaps(openSubject), [notifier]);
+  useEffect(() => notifier.subscribeToTaps(openNotificationSubject), [notifier]);
 }

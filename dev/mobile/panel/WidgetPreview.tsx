@@ -1,0 +1,88 @@
+import { router, type Href } from 'expo-router';
+import { Children, isValidElement, type ReactNode } from 'react';
+import { StyleSheet, Text, View, type TextStyle } from 'react-native';
+import { FlexWidget, SvgWidget, TextWidget } from 'react-native-android-widget';
+import { SvgXml } from 'react-native-svg';
+import { SectionTitle } from '../../../apps/mobile/src/components/SectionTitle';
+import { Touchable } from '../../../apps/mobile/src/components/Touchable';
+import { getWidgetContent } from '../../../apps/mobile/src/domain/widget/widget-content';
+import { createWidgetSnapshot } from '../../../apps/mobile/src/domain/widget/widget-snapshot';
+import { useAppState } from '../../../apps/mobile/src/store/hooks';
+import { useColors } from '../../../apps/mobile/src/theme/hooks';
+import { spacing } from '../../../apps/mobile/src/theme/metrics';
+import { AndroidWidget } from '../../../apps/mobile/src/widgets/AndroidWidget';
+
+/** A usual cell size in dp, and the smallest that the widget allows. */
+const WIDGET_SIZES = [164, 110];
+
+interface WidgetElementProps {
+  children?: ReactNode;
+  style?: object;
+  svg: string;
+  text: string;
+  maxLines?: number;
+}
+
+function convertStyle(style: object = {}): TextStyle {
+  return Object.fromEntries(
+    Object.entries(style).map(([name, value]) => [name, value === 'match_parent' ? '100%' : value]),
+  );
+}
+
+/** Replaces the widget library's elements, which only Android can draw, with React Native's. */
+function convertElement(element: ReactNode): ReactNode {
+  if (!isValidElement<WidgetElementProps>(element)) return null;
+  const { children, svg, text, maxLines } = element.props;
+  const style = convertStyle(element.props.style);
+  switch (element.type) {
+    case FlexWidget:
+      return <View style={style}>{Children.map(children, convertElement)}</View>;
+    case SvgWidget:
+      return <SvgXml xml={svg} style={style} />;
+    case TextWidget:
+      return (
+        <Text allowFontScaling={false} numberOfLines={maxLines} style={[style, styles.text]}>
+          {text}
+        </Text>
+      );
+    default:
+      return convertElement((element.type as (props: object) => ReactNode)(element.props));
+  }
+}
+
+/** Shows the Android widget's layout. Pressing it follows the widget's link. */
+export function WidgetPreview({ onOpen }: { onOpen(): void }): ReactNode {
+  const activeItems = useAppState((state) => state.activeItems);
+  const today = useAppState((state) => state.today);
+  const colors = useColors();
+  const content = getWidgetContent(createWidgetSnapshot(activeItems, today), today);
+
+  function followLink(): void {
+    onOpen();
+    if (router.canDismiss()) router.dismissAll();
+    router.navigate(content.url.replace('crisper:/', '') as Href);
+  }
+
+  return (
+    <>
+      <SectionTitle title="Widget" />
+      <View style={styles.row}>
+        {WIDGET_SIZES.map((size) => (
+          <Touchable
+            key={size}
+            label={content.accessibilityLabel}
+            onPress={followLink}
+            style={{ width: size, height: size }}
+          >
+            {convertElement(<AndroidWidget content={content} colors={colors} height={size} />)}
+          </Touchable>
+        ))}
+      </View>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.md },
+  text: { flexShrink: 1 },
+});
