@@ -104,9 +104,9 @@ describe('the iOS project', () => {
   });
 
   it("opens the widget's links", () => {
-    expect(listMatches(readInfoPlist(), /URLSchemes<\/key>\s*<array>\s*<string>([^<]+)/g)).toContain(
-      WIDGET_URL_SCHEME,
-    );
+    expect(
+      listMatches(readInfoPlist(), /URLSchemes<\/key>\s*<array>\s*<string>([^<]+)/g),
+    ).toContain(WIDGET_URL_SCHEME);
   });
 
   // The local network is for expo-dev-client, which removes its entry from a release build.

@@ -2,10 +2,14 @@ import { router, useFocusEffect } from 'expo-router';
 import { useCallback, type ReactNode } from 'react';
 import { useAppState } from '../store/hooks';
 
-/** Leads from a link that matches no route to Home, or to onboarding until that is finished. */
+/** Ignores a link that matches no route: the open screens stay, and a launch starts as usual. */
 export function UnknownLinkRedirect(): ReactNode {
-  const href = useAppState((state) => (state.profile ? '/' : '/onboarding'));
-  // `Redirect` would stack a second copy of the screens that are already open.
-  useFocusEffect(useCallback(() => router.dismissTo(href), [href]));
+  const firstScreen = useAppState((state) => (state.profile ? '/' : '/onboarding'));
+  useFocusEffect(
+    useCallback(() => {
+      if (router.canGoBack()) router.back();
+      else router.replace(firstScreen);
+    }, [firstScreen]),
+  );
   return null;
 }

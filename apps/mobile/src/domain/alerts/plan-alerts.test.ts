@@ -70,7 +70,10 @@ describe('the time of an alert', () => {
     const items = [createFoodItem({ daysLeft: 1 })];
     const { schedules } = planAt('2027-01-10T10:00Z', items);
 
-    const plan = planAt('2027-01-11T10:00Z', items, { schedules, settings: { alertTime: '09:00' } });
+    const plan = planAt('2027-01-11T10:00Z', items, {
+      schedules,
+      settings: { alertTime: '09:00' },
+    });
 
     expect(listAlertTimes(plan)).toEqual(['2027-01-12T09:00Z']);
   });

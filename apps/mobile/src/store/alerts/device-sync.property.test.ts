@@ -19,7 +19,9 @@ const SIMULATED_DAY_COUNT = 60;
 const RUN_OPTIONS = { seed: 20270110, numRuns: 6 };
 
 // From either start, 60 days include a change of the clocks in each of these zones that has one.
-const startTimeArbitrary = fc.constantFrom('2027-03-01T03:17Z', '2027-09-15T14:41Z').map(Date.parse);
+const startTimeArbitrary = fc
+  .constantFrom('2027-03-01T03:17Z', '2027-09-15T14:41Z')
+  .map(Date.parse);
 const timeZoneArbitrary = fc.constantFrom(
   'America/New_York',
   'America/Los_Angeles',
