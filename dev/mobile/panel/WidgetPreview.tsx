@@ -1,6 +1,7 @@
+import { Image } from 'expo-image';
 import { router, type Href } from 'expo-router';
 import { Children, isValidElement, type ReactNode } from 'react';
-import { StyleSheet, Text, View, type TextStyle } from 'react-native';
+import { StyleSheet, Text, View } from 'react-native';
 import { FlexWidget, SvgWidget, TextWidget } from 'react-native-android-widget';
 import { SvgXml } from 'react-native-svg';
 import { SectionTitle } from '../../../apps/mobile/src/components/SectionTitle';
@@ -12,18 +13,22 @@ import { useColors } from '../../../apps/mobile/src/theme/hooks';
 import { spacing } from '../../../apps/mobile/src/theme/metrics';
 import { AndroidWidget } from '../../../apps/mobile/src/widgets/AndroidWidget';
 
-/** A usual cell size in dp, and the smallest that the widget allows. */
-const WIDGET_SIZES = [164, 110];
+/** Sizes, in dp, that launchers give to two by two cells. */
+const WIDGET_SIZES = [
+  { width: 130, height: 220 },
+  { width: 164, height: 164 },
+  { width: 130, height: 117 },
+];
 
 interface WidgetElementProps {
   children?: ReactNode;
   style?: object;
-  svg: string;
+  svg: string | number;
   text: string;
   maxLines?: number;
 }
 
-function convertStyle(style: object = {}): TextStyle {
+function convertStyle(style: object = {}): object {
   return Object.fromEntries(
     Object.entries(style).map(([name, value]) => [name, value === 'match_parent' ? '100%' : value]),
   );
@@ -38,7 +43,11 @@ function convertElement(element: ReactNode): ReactNode {
     case FlexWidget:
       return <View style={style}>{Children.map(children, convertElement)}</View>;
     case SvgWidget:
-      return <SvgXml xml={svg} style={style} />;
+      return typeof svg === 'string' ? (
+        <SvgXml xml={svg} style={style} />
+      ) : (
+        <Image source={svg} style={style} />
+      );
     case TextWidget:
       return (
         <Text allowFontScaling={false} numberOfLines={maxLines} style={[style, styles.text]}>
@@ -69,12 +78,12 @@ export function WidgetPreview({ onOpen }: { onOpen(): void }): ReactNode {
       <View style={styles.row}>
         {WIDGET_SIZES.map((size) => (
           <Touchable
-            key={size}
+            key={size.height}
             label={content.accessibilityLabel}
             onPress={followLink}
-            style={{ width: size, height: size }}
+            style={size}
           >
-            {convertElement(<AndroidWidget content={content} colors={colors} height={size} />)}
+            {convertElement(<AndroidWidget content={content} colors={colors} size={size} />)}
           </Touchable>
         ))}
       </View>

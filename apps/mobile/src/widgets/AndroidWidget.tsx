@@ -6,9 +6,19 @@ import { radius, sizes, spacing } from '../theme/metrics';
 import { typography, type TextVariant } from '../theme/typography';
 import { getIconSvg, getWidgetPalette, type WidgetPalette } from './widget-style';
 
-/** Launchers differ in cell height. These are the heights, in dp, that each part needs. */
-const MIN_HEIGHT_FOR_TWO_LINES = 124;
+const PIP_SVG: number = require('../../assets/pip.svg');
+const PIP_SIZE = 56;
+
+// Two cells measure anything from 130 × 117 dp upwards, depending on the launcher.
+const MIN_WIDTH_FOR_LARGE_TEXT = 156;
+const MIN_HEIGHT_FOR_LARGE_TEXT = 124;
 const MIN_HEIGHT_FOR_BUTTON = 160;
+const MIN_HEIGHT_FOR_PIP = MIN_HEIGHT_FOR_BUTTON + PIP_SIZE;
+
+export interface WidgetSize {
+  width: number;
+  height: number;
+}
 
 interface WidgetTextProps {
   text: string;
@@ -34,12 +44,14 @@ function WidgetText({ text, variant, color, maxLines = 1 }: WidgetTextProps): JS
 interface AndroidWidgetProps {
   content: WidgetContent;
   colors: Colors;
-  height: number;
+  size: WidgetSize;
 }
 
 /** The library calls this as a plain function and draws the result, so it can use no hooks. */
-export function AndroidWidget({ content, colors, height }: AndroidWidgetProps): JSX.Element {
+export function AndroidWidget({ content, colors, size }: AndroidWidgetProps): JSX.Element {
   const palette = getWidgetPalette(content.tone, colors);
+  const { width, height } = size;
+  const hasLargeText = width >= MIN_WIDTH_FOR_LARGE_TEXT && height >= MIN_HEIGHT_FOR_LARGE_TEXT;
   return (
     <FlexWidget
       clickAction="OPEN_URI"
@@ -62,13 +74,20 @@ export function AndroidWidget({ content, colors, height }: AndroidWidgetProps): 
         <WidgetText text={content.status} variant="label" color={palette.accent} />
       </FlexWidget>
       <FlexWidget style={{ width: 'match_parent' }}>
+        {height >= MIN_HEIGHT_FOR_PIP && (
+          <SvgWidget svg={PIP_SVG} style={{ width: PIP_SIZE, height: PIP_SIZE }} />
+        )}
         <WidgetText
           text={content.title}
-          variant="heading"
+          variant={hasLargeText ? 'heading' : 'subheading'}
           color={palette.title}
-          maxLines={height >= MIN_HEIGHT_FOR_TWO_LINES ? 2 : 1}
+          maxLines={2}
         />
-        <WidgetText text={content.detail} variant="secondaryStrong" color={palette.accent} />
+        <WidgetText
+          text={content.detail}
+          variant={hasLargeText ? 'secondaryStrong' : 'label'}
+          color={palette.accent}
+        />
         {height >= MIN_HEIGHT_FOR_BUTTON && (
           <FlexWidget
             style={{

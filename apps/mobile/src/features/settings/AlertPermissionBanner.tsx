@@ -24,7 +24,8 @@ export function AlertPermissionBanner(): ReactNode {
       }
     >
       <ActionButton
-        label={isDenied ? 'Open settings' : 'Turn on notifications'}
+        label={isDenied ? 'Open settings' : 'Turn on'}
+        accessibilityLabel={isDenied ? undefined : 'Turn on notifications'}
         variant="outlined"
         isSmall
         onPress={isDenied ? systemSettings.openAppSettings : requestPermission}

@@ -2,7 +2,8 @@ import AlarmClock from 'lucide-react-native/icons/alarm-clock';
 import Bell from 'lucide-react-native/icons/bell';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import type { ReactNode } from 'react';
-import { StyleSheet, Switch, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
+import { Switch } from 'react-native-paper';
 import { CardList } from '../../components/Card';
 import { ChipRow, ChoiceChip } from '../../components/ChoiceChip';
 import { MenuRow } from '../../components/MenuRow';
@@ -12,7 +13,6 @@ import { formatCount } from '../../domain/wording';
 import type { AppContext } from '../../store/app-context';
 import { useAction, useAppState, useServices } from '../../store/hooks';
 import { selectProfile, updateProfile } from '../../store/profile';
-import { useColors } from '../../theme/hooks';
 import { spacing } from '../../theme/metrics';
 import { AlertPermissionBanner } from './AlertPermissionBanner';
 import { AlertTimeRow } from './AlertTimeRow';
@@ -26,7 +26,6 @@ export function AlertSettingsSection(): ReactNode {
   const { hasExactAlarmSetting } = useServices().systemSettings;
   const saveChanges = useAction(updateProfile);
   const openAlarmSettings = useAction(openExactAlarmSettings);
-  const colors = useColors();
 
   return (
     <>
@@ -36,15 +35,12 @@ export function AlertSettingsSection(): ReactNode {
         <MenuRow
           icon={Bell}
           title="Spoilage alerts"
-          detail={alertsEnabled ? 'One on days when food needs using' : 'Off. Timers still ring.'}
+          detail={alertsEnabled ? 'One a day at most' : 'Off. Timers are not affected.'}
           accessory={
             <Switch
               aria-label="Spoilage alerts"
               value={alertsEnabled}
               onValueChange={(isOn) => void saveChanges({ alertsEnabled: isOn })}
-              trackColor={{ true: colors.primary, false: colors.controlBorder }}
-              ios_backgroundColor={colors.controlBorder}
-              thumbColor={colors.surface}
             />
           }
         />
@@ -81,9 +77,6 @@ export function AlertSettingsSection(): ReactNode {
   );
 }
 
-/** The width of a `MenuRow`'s icon tile. */
-const ICON_TILE_WIDTH = 40;
-
 const styles = StyleSheet.create({
-  leadDays: { paddingLeft: ICON_TILE_WIDTH + 2 * spacing.md, paddingBottom: spacing.md },
+  leadDays: { paddingHorizontal: spacing.md, paddingBottom: spacing.md },
 });

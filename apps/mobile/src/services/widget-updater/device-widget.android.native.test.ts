@@ -63,6 +63,14 @@ it('leaves out the button in a low cell', async () => {
   expect(listTexts(light)).toEqual(['Use soon', 'Spinach', '2 days left']);
 });
 
+it('adds Pip in a tall cell', async () => {
+  const { light } = await updateWidget([], { ...WIDGET_INFO, height: 220 });
+
+  const itemBlock = light.children.at(-1);
+
+  expect(itemBlock.children[0].type).toBe('SvgWidget');
+});
+
 it('draws the urgency colour of both themes', async () => {
   const { light, dark } = await updateWidget([createSpinach()]);
 

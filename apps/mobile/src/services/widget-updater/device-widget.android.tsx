@@ -11,16 +11,16 @@ import {
 } from '../../domain/widget/widget-content';
 import type { WidgetSnapshot } from '../../domain/widget/widget-snapshot';
 import { darkColors, lightColors } from '../../theme/colors';
-import { AndroidWidget } from '../../widgets/AndroidWidget';
+import { AndroidWidget, type WidgetSize } from '../../widgets/AndroidWidget';
 import { createSystemClock } from '../clock';
 import type { WidgetUpdater } from './widget-updater';
 
 const SNAPSHOT_KEY = 'widget-snapshot';
 
-function renderBothThemes(content: WidgetContent, height: number): WidgetRepresentation {
+function renderBothThemes(content: WidgetContent, size: WidgetSize): WidgetRepresentation {
   return {
-    light: <AndroidWidget content={content} colors={lightColors} height={height} />,
-    dark: <AndroidWidget content={content} colors={darkColors} height={height} />,
+    light: <AndroidWidget content={content} colors={lightColors} size={size} />,
+    dark: <AndroidWidget content={content} colors={darkColors} size={size} />,
   };
 }
 
@@ -32,7 +32,7 @@ export function registerWidget(): void {
   registerWidgetTaskHandler(async ({ widgetInfo, renderWidget }) => {
     const snapshot: WidgetSnapshot = JSON.parse((await AsyncStorage.getItem(SNAPSHOT_KEY)) ?? '[]');
     const { today } = createSystemClock().getMoment();
-    renderWidget(renderBothThemes(getWidgetContent(snapshot, today), widgetInfo.height));
+    renderWidget(renderBothThemes(getWidgetContent(snapshot, today), widgetInfo));
   });
 }
 
@@ -42,7 +42,7 @@ export function createWidgetUpdater(): WidgetUpdater {
       await AsyncStorage.setItem(SNAPSHOT_KEY, JSON.stringify(snapshot));
       await requestWidgetUpdate({
         widgetName: WIDGET_NAME,
-        renderWidget: ({ height }) => renderBothThemes(getWidgetContent(snapshot, today), height),
+        renderWidget: (size) => renderBothThemes(getWidgetContent(snapshot, today), size),
       });
     },
   };
