@@ -12,6 +12,8 @@ RUN npm run build
 
 FROM node:22-slim
 ENV NODE_ENV=production HOST=0.0.0.0 PORT=3000
+# Limits the fragmentation that image buffers cause in glibc's allocator.
+ENV MALLOC_ARENA_MAX=2
 WORKDIR /app
 COPY --from=build /app/node_modules node_modules
 COPY --from=build /app/apps/api apps/api
