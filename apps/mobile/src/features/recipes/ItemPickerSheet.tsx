@@ -1,6 +1,6 @@
 import { MAX_RECIPE_ITEM_COUNT } from '@crisper/shared';
 import { useMemo, useState, type ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { ActionButton } from '../../components/ActionButton';
 import { Callout } from '../../components/Callout';
 import { CardList } from '../../components/Card';
@@ -21,6 +21,7 @@ import {
 import { formatCount } from '../../domain/wording';
 import { useAppState } from '../../store/hooks';
 import type { RecipeIdeas } from '../../store/recipes/load-ideas';
+import { useIsStacked } from '../../theme/hooks';
 import { spacing } from '../../theme/metrics';
 
 const CAUTION_NOTES: Record<ItemCaution, string> = {
@@ -44,6 +45,7 @@ export function ItemPickerSheet({ ideas, onApply, onClose }: ItemPickerSheetProp
   const { pick, profile, day, featuredItemId } = ideas;
   const activeItems = useAppState((state) => state.activeItems);
   const today = useAppState((state) => state.today);
+  const isStacked = useIsStacked();
   const [selectedIds, setSelectedIds] = useState(listIds(pick.items));
   const { usableItems, automaticIds } = useMemo(() => {
     const options = { activeItems, restrictions: profile, today, featuredItemId };
@@ -90,7 +92,9 @@ export function ItemPickerSheet({ ideas, onApply, onClose }: ItemPickerSheetProp
         style={styles.row}
       >
         <FoodSummary {...summary} />
-        <Checkmark isChecked={isSelected} />
+        <View style={isStacked && styles.cornerCheckmark}>
+          <Checkmark isChecked={isSelected} />
+        </View>
       </Touchable>
     );
   }
@@ -142,4 +146,6 @@ const styles = StyleSheet.create({
     padding: spacing.sm,
     paddingRight: spacing.lg,
   },
+  // Large text needs the whole width of the row.
+  cornerCheckmark: { position: 'absolute', top: spacing.sm, left: spacing.sm },
 });
