@@ -17,7 +17,7 @@ import { useIsStacked } from '../../theme/hooks';
 import { spacing } from '../../theme/metrics';
 import { CompletionChips } from './CompletionChips';
 
-const QUANTITY_FIELD_WIDTH = 124;
+const QUANTITY_FIELD_WIDTH = 76;
 
 interface AddEntryFormProps {
   /** The normalized names that are in To buy. */
@@ -61,41 +61,43 @@ export function AddEntryForm({ listedNames }: AddEntryFormProps): ReactNode {
     return addEntry({ name: completion.name, quantity, source });
   }
 
+  const fieldProps = {
+    isLabelHidden: true,
+    autoCorrect: false,
+    returnKeyType: 'done',
+    submitBehavior: 'submit',
+    onSubmitEditing: submitForm,
+  } as const;
+
   return (
     <View style={styles.form}>
       <View style={[styles.fields, !isStacked && styles.fieldRow]}>
-        <View style={!isStacked && styles.nameField}>
+        <View style={!isStacked && styles.wideField}>
           <FormTextField
             control={control}
             name="name"
             label="Add an item"
             placeholder="Add an item"
-            isLabelHidden
             icon={hasInput ? undefined : Plus}
-            returnKeyType="done"
-            submitBehavior="submit"
-            onSubmitEditing={submitForm}
             onFocus={() => setIsKeyboardOpen(true)}
             error={hasInput ? formState.errors.name?.message : undefined}
+            {...fieldProps}
           />
         </View>
         {hasInput && (
-          <View style={!isStacked && styles.quantityField}>
-            <FormTextField
-              control={control}
-              name="quantity"
-              label="Quantity (optional)"
-              placeholder="Qty"
-              isLabelHidden
-              maxLength={MAX_QUANTITY_LENGTH}
-              autoCapitalize="none"
-              returnKeyType="done"
-              submitBehavior="submit"
-              onSubmitEditing={submitForm}
-              accessory={
-                <RoundButton label="Add to list" icon={Plus} variant="tonal" onPress={submitForm} />
-              }
-            />
+          <View style={styles.quantityRow}>
+            <View style={isStacked ? styles.wideField : styles.narrowField}>
+              <FormTextField
+                control={control}
+                name="quantity"
+                label="Quantity (optional)"
+                placeholder="Qty"
+                maxLength={MAX_QUANTITY_LENGTH}
+                autoCapitalize="none"
+                {...fieldProps}
+              />
+            </View>
+            <RoundButton label="Add to list" icon={Plus} variant="tonal" onPress={submitForm} />
           </View>
         )}
       </View>
@@ -109,7 +111,8 @@ export function AddEntryForm({ listedNames }: AddEntryFormProps): ReactNode {
 const styles = StyleSheet.create({
   form: { gap: spacing.xs },
   fields: { gap: spacing.sm },
-  fieldRow: { flexDirection: 'row' },
-  nameField: { flex: 1 },
-  quantityField: { width: QUANTITY_FIELD_WIDTH },
+  fieldRow: { flexDirection: 'row', alignItems: 'flex-start' },
+  wideField: { flex: 1 },
+  quantityRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  narrowField: { width: QUANTITY_FIELD_WIDTH },
 });

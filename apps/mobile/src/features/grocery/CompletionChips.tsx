@@ -6,11 +6,31 @@ import { findCompletions, listCandidates, type KnownName } from '../../domain/gr
 import { loadPastNames } from '../../store/grocery/queries';
 import { useQuery } from '../../store/use-query';
 import { spacing } from '../../theme/metrics';
+import { useDeferredAction } from './use-deferred-action';
+
+interface CompletionChipProps {
+  name: string;
+  onSelect(): Promise<void>;
+}
+
+function CompletionChip({ name, onSelect }: CompletionChipProps): ReactNode {
+  const { isPending, deferAction } = useDeferredAction(name);
+  return (
+    <ChoiceChip
+      role="button"
+      label={name}
+      accessibilityLabel={`Add ${name}`}
+      illustration={getFoodIllustration(name)}
+      isSelected={isPending}
+      onPress={() => deferAction(onSelect)}
+    />
+  );
+}
 
 interface CompletionChipsProps {
   text: string;
   excludedNames: string[];
-  onSelect(completion: KnownName): void;
+  onSelect(completion: KnownName): Promise<void>;
 }
 
 export function CompletionChips({
@@ -32,13 +52,10 @@ export function CompletionChips({
       contentContainerStyle={styles.chips}
     >
       {completions.map((completion) => (
-        <ChoiceChip
+        <CompletionChip
           key={completion.name}
-          role="button"
-          label={completion.name}
-          accessibilityLabel={`Add ${completion.name}`}
-          illustration={getFoodIllustration(completion.name)}
-          onPress={() => onSelect(completion)}
+          name={completion.name}
+          onSelect={() => onSelect(completion)}
         />
       ))}
     </ScrollView>

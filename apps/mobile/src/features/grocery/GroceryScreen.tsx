@@ -9,6 +9,7 @@ import { shareEntries } from '../../store/grocery/entries';
 import { loadGroceryList } from '../../store/grocery/queries';
 import { useAction } from '../../store/hooks';
 import { useQuery } from '../../store/use-query';
+import { useIsStacked } from '../../theme/hooks';
 import { AddEntryForm } from './AddEntryForm';
 import { EditEntrySheet } from './EditEntrySheet';
 import { EmptyGroceryList } from './EmptyGroceryList';
@@ -25,6 +26,10 @@ export function GroceryScreen(): ReactNode {
   const list = useQuery(loadGroceryList);
   const share = useAction(shareEntries);
   const [editedEntry, setEditedEntry] = useState<GroceryEntry>();
+  // At large text sizes the full header would leave no room between the form and the keyboard.
+  const titles = useIsStacked()
+    ? { title: 'Grocery' }
+    : { title: 'Grocery list', subtitle: describeList(list) };
   const toBuy = list?.toBuy ?? [];
   const rows = list ? buildRows(list) : [];
 
@@ -34,7 +39,7 @@ export function GroceryScreen(): ReactNode {
       hasOwnScrolling={rows.length > 0}
       header={
         <>
-          <ScreenHeader title="Grocery list" subtitle={describeList(list)}>
+          <ScreenHeader {...titles}>
             <RoundButton
               label="Share list"
               icon={Share}

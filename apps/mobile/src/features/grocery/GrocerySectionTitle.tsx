@@ -6,6 +6,7 @@ import { addGroceryEntries } from '../../store/grocery/add-entries';
 import { clearBought } from '../../store/grocery/entries';
 import { useAction } from '../../store/hooks';
 import type { SectionName } from './grocery-rows';
+import { useDeferredAction } from './use-deferred-action';
 
 const SECTION_TITLES: Record<SectionName, string> = {
   toBuy: 'To buy',
@@ -21,6 +22,7 @@ interface GrocerySectionTitleProps {
 export function GrocerySectionTitle({ section, list }: GrocerySectionTitleProps): ReactNode {
   const accept = useAction(addGroceryEntries);
   const clear = useAction(clearBought);
+  const { isPending, deferAction } = useDeferredAction(section);
   const rowCount = list[section].length;
   return (
     <SectionTitle title={SECTION_TITLES[section]} count={rowCount || undefined}>
@@ -30,7 +32,8 @@ export function GrocerySectionTitle({ section, list }: GrocerySectionTitleProps)
           accessibilityLabel="Add all suggestions"
           variant="text"
           isSmall
-          onPress={() => accept(list.suggested)}
+          isDisabled={isPending}
+          onPress={() => deferAction(() => accept(list.suggested))}
         />
       )}
       {section === 'bought' && (

@@ -5,6 +5,7 @@ import {
   restoreEntries,
   saveEntry,
 } from '../../database/repositories/grocery-entries';
+import { deletePurchase } from '../../database/repositories/purchases';
 import {
   createEntry,
   type GroceryEntry,
@@ -30,7 +31,10 @@ interface Change {
 async function revertChanges(connection: Connection, changes: Change[]): Promise<void> {
   const entryIds = changes.map(({ entry }) => entry.id);
   const previousEntries = changes.flatMap(({ previousEntry }) => previousEntry ?? []);
-  await deleteEntries(connection, entryIds);
+  for (const { normalizedName, boughtAt } of await deleteEntries(connection, entryIds)) {
+    // The entry was checked off while its Undo was still on offer.
+    if (boughtAt !== null) await deletePurchase(connection, normalizedName, boughtAt);
+  }
   await restoreEntries(connection, previousEntries);
 }
 

@@ -27,14 +27,17 @@ const readPurchases = (context) =>
   context.database.read((connection) => connection.select().from(purchases));
 
 describe('addTypedEntry', () => {
-  it.each(['Limes', 'lime', ' LIMES '])('keeps one entry when "%s" follows "Limes"', async (name) => {
-    const context = await createTestContext();
-    await addTypedEntry(context, { name: 'Limes', quantity: '2' });
+  it.each(['Limes', 'lime', ' LIMES '])(
+    'keeps one entry when "%s" follows "Limes"',
+    async (name) => {
+      const context = await createTestContext();
+      await addTypedEntry(context, { name: 'Limes', quantity: '2' });
 
-    await addTypedEntry(context, { name, quantity: '' });
+      await addTypedEntry(context, { name, quantity: '' });
 
-    expect(await readToBuy(context)).toMatchObject([{ name: 'Limes', quantity: '2' }]);
-  });
+      expect(await readToBuy(context)).toMatchObject([{ name: 'Limes', quantity: '2' }]);
+    },
+  );
 
   it('adds once on a double tap', async () => {
     const context = await createTestContext();
@@ -59,6 +62,16 @@ describe('addTypedEntry', () => {
     await undoNotice(context);
 
     expect(await readToBuy(context)).toMatchObject([entry]);
+  });
+
+  it('leaves no purchase when an entry is checked off and its addition is then undone', async () => {
+    const context = await createTestContext();
+    await addTypedEntry(context, { name: 'Limes' });
+    await checkEntry(context, (await readToBuy(context))[0].id);
+
+    await undoNotice(context);
+
+    expect(await readPurchases(context)).toEqual([]);
   });
 
   it('moves a bought name back to To buy', async () => {

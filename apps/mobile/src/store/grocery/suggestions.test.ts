@@ -150,9 +150,12 @@ describe('predicted', () => {
   ])(
     'without a gap, for a %s shopper and food that keeps %i days, starts on day %i',
     async (shoppingFrequency, daysLeft, firstDay) => {
-      const context = await createContextWithStaple(createPurchasedPacks([firstDay - 1], daysLeft), {
-        profiles: [createProfile({ shoppingFrequency })],
-      });
+      const context = await createContextWithStaple(
+        createPurchasedPacks([firstDay - 1], daysLeft),
+        {
+          profiles: [createProfile({ shoppingFrequency })],
+        },
+      );
       const earlierSuggestions = await readSuggestions(context);
 
       context.services.clock.advanceDays(1);
