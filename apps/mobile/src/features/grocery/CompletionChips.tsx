@@ -1,4 +1,3 @@
-import { getFoodIllustration } from '@crisper/shared';
 import { useMemo, type ReactNode } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { ChoiceChip } from '../../components/ChoiceChip';
@@ -6,6 +5,7 @@ import { findCompletions, listCandidates, type KnownName } from '../../domain/gr
 import { loadPastNames } from '../../store/grocery/queries';
 import { useQuery } from '../../store/use-query';
 import { spacing } from '../../theme/metrics';
+import { getEntryIllustration } from './get-entry-illustration';
 import { useDeferredAction } from './use-deferred-action';
 
 interface CompletionChipProps {
@@ -20,7 +20,7 @@ function CompletionChip({ name, onSelect }: CompletionChipProps): ReactNode {
       role="button"
       label={name}
       accessibilityLabel={`Add ${name}`}
-      illustration={getFoodIllustration(name)}
+      illustration={getEntryIllustration(name)}
       isSelected={isPending}
       onPress={() => deferAction(onSelect)}
     />

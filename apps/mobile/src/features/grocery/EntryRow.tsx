@@ -1,4 +1,3 @@
-import { getFoodIllustration } from '@crisper/shared';
 import Pencil from 'lucide-react-native/icons/pencil';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -14,6 +13,7 @@ import { checkEntry, deleteEntry, uncheckEntry } from '../../store/grocery/entri
 import { useAction } from '../../store/hooks';
 import { useColors, useIsStacked } from '../../theme/hooks';
 import { sizes, spacing } from '../../theme/metrics';
+import { getEntryIllustration } from './get-entry-illustration';
 import { SwipeToDelete } from './SwipeToDelete';
 import { useDeferredAction } from './use-deferred-action';
 
@@ -50,7 +50,7 @@ export function EntryRow({ entry, onEdit }: EntryRowProps): ReactNode {
           style={[styles.checkbox, isBought && styles.fullWidthCheckbox]}
         >
           <Checkmark isChecked={isChecked} isRound />
-          {!isStacked && <Illustration name={getFoodIllustration(name)} size={spacing.xxl} />}
+          {!isStacked && <Illustration name={getEntryIllustration(name)} size={spacing.xxl} />}
           <View style={styles.texts}>
             <ThemedText
               variant={isChecked ? 'body' : 'bodyStrong'}

@@ -1,4 +1,3 @@
-import { getFoodIllustration } from '@crisper/shared';
 import Plus from 'lucide-react-native/icons/plus';
 import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
@@ -12,6 +11,7 @@ import { addGroceryEntries, dismissSuggestion } from '../../store/grocery/add-en
 import { useAction } from '../../store/hooks';
 import { useIsStacked } from '../../theme/hooks';
 import { DISABLED_OPACITY, spacing } from '../../theme/metrics';
+import { getEntryIllustration } from './get-entry-illustration';
 import { useDeferredAction } from './use-deferred-action';
 
 const SOURCE_LABELS: Record<Suggestion['source'], string> = {
@@ -28,7 +28,7 @@ export function SuggestionRow({ suggestion }: { suggestion: Suggestion }): React
 
   return (
     <View style={[styles.row, isStacked && styles.stackedRow, isPending && styles.pendingRow]}>
-      {!isStacked && <Illustration name={getFoodIllustration(name)} size={spacing.xxl} />}
+      {!isStacked && <Illustration name={getEntryIllustration(name)} size={spacing.xxl} />}
       <View accessible style={!isStacked && styles.texts}>
         <ThemedText variant="bodyStrong">{name}</ThemedText>
         <ThemedText variant="secondary" tone="neutral">
