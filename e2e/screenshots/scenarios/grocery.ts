@@ -51,6 +51,10 @@ export const captureGrocerySuggestions: Scenario = async (page, capture) => {
   await navigateTo(page, '/grocery');
   await waitForText(page, 'Nothing yet');
   await capture('grocery-only-suggestions');
+  await pressControl(page, 'Add Eggs to the list');
+  await page.getByRole('button', { name: 'Undo' }).waitFor();
+  await page.getByRole('button', { name: 'Undo' }).waitFor({ state: 'hidden' });
+  await capture('grocery-accepted');
 };
 
 export const captureLongGroceryList: Scenario = async (page, capture) => {

@@ -8,7 +8,7 @@ export interface KnownName {
   isStaple: boolean;
 }
 
-export interface CompletionCandidate extends KnownName {
+interface CompletionCandidate extends KnownName {
   foldedName: string;
 }
 

@@ -1,9 +1,11 @@
 import Pencil from 'lucide-react-native/icons/pencil';
+import Trash from 'lucide-react-native/icons/trash';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Checkmark } from '../../components/Checkmark';
 import { playLightHaptic } from '../../components/haptics';
 import { Illustration } from '../../components/Illustration';
+import { SwipeableRow } from '../../components/SwipeableRow';
 import { ThemedText } from '../../components/ThemedText';
 import { Touchable } from '../../components/Touchable';
 import type { GroceryEntry } from '../../domain/grocery/grocery-entry';
@@ -14,7 +16,6 @@ import { useAction } from '../../store/hooks';
 import { useColors, useIsStacked } from '../../theme/hooks';
 import { sizes, spacing } from '../../theme/metrics';
 import { getEntryIllustration } from './get-entry-illustration';
-import { SwipeToDelete } from './SwipeToDelete';
 import { useDeferredAction } from './use-deferred-action';
 
 interface EntryRowProps {
@@ -38,7 +39,9 @@ export function EntryRow({ entry, onEdit }: EntryRowProps): ReactNode {
   }
 
   return (
-    <SwipeToDelete onDelete={() => remove(entry)}>
+    <SwipeableRow
+      endAction={{ label: 'Delete', icon: Trash, tone: 'use_today', onSwipe: () => remove(entry) }}
+    >
       <View style={styles.row}>
         <Touchable
           role="checkbox"
@@ -72,7 +75,7 @@ export function EntryRow({ entry, onEdit }: EntryRowProps): ReactNode {
           </Touchable>
         )}
       </View>
-    </SwipeToDelete>
+    </SwipeableRow>
   );
 }
 
