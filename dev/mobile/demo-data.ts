@@ -1,51 +1,30 @@
-import { sanitizeDetectedItems } from '@crisper/shared';
-import { addCalendarDays } from '../../apps/mobile/src/domain/dates';
+import type { BoundingBox } from '@crisper/shared';
 import type { AppContext } from '../../apps/mobile/src/store/app-context';
+import { deleteAllData } from '../../apps/mobile/src/store/data/delete-all-data';
+import { dismissNotice } from '../../apps/mobile/src/store/notices';
 import { createPhotoPath } from '../../apps/mobile/src/store/photo-files';
 import { DEMO_FRIDGE_ITEMS } from '../fixtures/demo-fridge';
-import { createFoodItem, createObservation } from '../fixtures/records';
-import { createScan } from '../fixtures/scans';
+import { createDemoHousehold } from '../fixtures/demo-household';
 import { seedRecords } from '../fixtures/seed-records';
-import { DAY_MS } from '../fixtures/time';
 import { loadDemoPhotoUri } from './demo-photo';
 
+async function saveDemoCrop(context: AppContext, box: BoundingBox): Promise<string> {
+  const { imageEditor, photoStorage } = context.services;
+  const path = createPhotoPath(context);
+  await photoStorage.saveFile(await imageEditor.cropPhoto(await loadDemoPhotoUri(), box), path);
+  return path;
+}
+
+/** Replaces all data with the demo household. */
 export async function loadDemoData(context: AppContext): Promise<void> {
-  const { clock, imageEditor, photoStorage } = context.services;
-  const { now, today } = clock.getMoment();
-  const photoUri = await loadDemoPhotoUri();
-  const scans = [5, 3, 1].map((dayCount) => createScan({ takenAt: now - dayCount * DAY_MS }));
-  const foodItems = [];
-  for (const { name, score, daysLeft, reason, category, boundingBox } of sanitizeDetectedItems(
-    DEMO_FRIDGE_ITEMS,
-  )) {
-    const photoCropPath = createPhotoPath(context);
-    if (boundingBox)
-      await photoStorage.saveFile(
-        await imageEditor.cropPhoto(photoUri, boundingBox),
-        photoCropPath,
-      );
-    foodItems.push(
-      createFoodItem({
-        name,
-        category,
-        reason,
-        freshnessScore: score,
-        photoCropPath,
-        estimatedExpiry: addCalendarDays(today, daysLeft),
-        firstSeenAt: now - 5 * DAY_MS,
-        lastSeenAt: now - DAY_MS,
-      }),
-    );
+  if (context.store.getState().profile) await deleteAllData(context);
+  const cropPathsByName = new Map<string, string>();
+  for (const { name, boundingBox } of DEMO_FRIDGE_ITEMS) {
+    if (boundingBox) cropPathsByName.set(name, await saveDemoCrop(context, boundingBox));
   }
-  const itemObservations = foodItems.flatMap((item) =>
-    scans.map((scan, index) =>
-      createObservation({
-        itemId: item.id,
-        scanId: scan.id,
-        observedAt: scan.takenAt,
-        score: Math.round(98 - ((98 - (item.freshnessScore ?? 0)) * (index + 1) ** 2) / 9),
-      }),
-    ),
+  await seedRecords(
+    context,
+    createDemoHousehold(context.services.clock.getMoment(), cropPathsByName),
   );
-  await seedRecords(context, { scans, foodItems, itemObservations });
+  dismissNotice(context);
 }

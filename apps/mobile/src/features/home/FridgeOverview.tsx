@@ -15,7 +15,7 @@ import type { HomeSummary } from '../../store/home-summary';
 import { useAppState } from '../../store/hooks';
 import { useIsNarrow, useIsStacked } from '../../theme/hooks';
 import { HistoryLink } from './HistoryLink';
-import { createHomeRows, groupItems } from './home-rows';
+import { createHomeRows, groupItems } from '../../domain/items/home-rows';
 import { HomePrompts } from './HomePrompts';
 import { ItemList } from './ItemList';
 import { getPipAdvice } from './pip-advice';

@@ -6,7 +6,7 @@ import { ITEM_GROUP_LABELS } from '../../components/food/item-groups';
 import { layoutStyles } from '../../components/ScreenLayout';
 import { SectionTitle } from '../../components/SectionTitle';
 import { sizes, spacing } from '../../theme/metrics';
-import type { HomeRow } from './home-rows';
+import type { HomeRow } from '../../domain/items/home-rows';
 import { ItemRow } from './ItemRow';
 import type { Selection } from './use-selection';
 

@@ -7,7 +7,7 @@ import { URGENCY_GROUPS, type UrgencyGroup } from '../../domain/items/expiry';
 import { formatCount } from '../../domain/wording';
 import { useColors, useIsNarrow } from '../../theme/hooks';
 import { radius, sizes, spacing } from '../../theme/metrics';
-import type { GroupedItems } from './home-rows';
+import type { GroupedItems } from '../../domain/items/home-rows';
 
 interface UrgencyCountersProps {
   groupedItems: GroupedItems;

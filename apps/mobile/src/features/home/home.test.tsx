@@ -188,3 +188,17 @@ describe('the header and prompts', () => {
     expect(screen.queryByText('Make Crisper yours again')).toBeNull();
   });
 });
+
+it('renders no other row again when one of 500 items is marked', async () => {
+  const foodItems = Array.from({ length: 500 }, (_, index) =>
+    createFoodItem({ name: `Food${index}`, daysLeft: 4 + index, photoCropPath: `${index}.jpg` }),
+  );
+  const { services } = await renderApp({ foodItems });
+  const visiblePaths = listItemNames().map((name) => `${name.replace('Food', '')}.jpg`);
+  // Each render of a row asks for the URI of its crop.
+  const getUri = jest.spyOn(services.photoStorage, 'getUri');
+
+  await runRowAction(/^Food1,/, 'used');
+
+  expect(getUri.mock.calls.filter(([path]) => visiblePaths.includes(path))).toEqual([]);
+});

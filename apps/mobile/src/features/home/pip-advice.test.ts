@@ -1,7 +1,7 @@
 import { expect, it } from 'vitest';
 import { createFoodItem } from '../../../../../dev/fixtures/records';
 import { TEST_DATE, TEST_TIME } from '../../../../../dev/fixtures/time';
-import { groupItems } from './home-rows';
+import { groupItems } from '../../domain/items/home-rows';
 import { getPipAdvice } from './pip-advice';
 
 function getMessage(itemOverrides, lastScanDate = TEST_DATE) {

@@ -4,7 +4,7 @@ import { countDaysBetween, type LocalDate } from '../../domain/dates';
 import { getDaysLeft } from '../../domain/items/expiry';
 import type { FoodItem } from '../../domain/items/food-item';
 import { summarizeNames } from '../../domain/wording';
-import type { GroupedItems } from './home-rows';
+import type { GroupedItems } from '../../domain/items/home-rows';
 
 export interface PipAdvice {
   message: string;

@@ -1,12 +1,6 @@
-import type { LocalDate } from '../../domain/dates';
-import {
-  getDaysLeft,
-  getItemGroup,
-  sortByUrgency,
-  URGENCY_GROUPS,
-  type ItemGroup,
-} from '../../domain/items/expiry';
-import type { FoodItem } from '../../domain/items/food-item';
+import type { LocalDate } from '../dates';
+import { getDaysLeft, getItemGroup, sortByUrgency, URGENCY_GROUPS, type ItemGroup } from './expiry';
+import type { FoodItem } from './food-item';
 
 export type GroupedItems = Record<ItemGroup, FoodItem[]>;
 
