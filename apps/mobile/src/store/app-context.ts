@@ -1,6 +1,6 @@
 import type { StoreApi } from 'zustand/vanilla';
-import type { Database } from '../database/database';
-import type { LocalDate } from '../domain/dates';
+import type { Connection, Database } from '../database/database';
+import type { LocalDate, Moment } from '../domain/dates';
 import type { FoodItem } from '../domain/items/food-item';
 import type { Profile } from '../domain/profile';
 import type { Scan } from '../domain/scan/scan';
@@ -39,3 +39,5 @@ export type Action<Arguments extends unknown[] = [], Result = void> = (
   context: AppContext,
   ...actionArguments: Arguments
 ) => Promise<Result>;
+
+export type Query<Data> = (connection: Connection, moment: Moment) => Promise<Data>;

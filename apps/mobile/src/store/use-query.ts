@@ -1,12 +1,9 @@
 import { useFocusEffect } from 'expo-router';
 import isDeepEqual from 'fast-deep-equal';
 import { useCallback, useState } from 'react';
-import type { Connection } from '../database/database';
-import type { Moment } from '../domain/dates';
+import type { Query } from './app-context';
 import { subscribeToRevisions } from './commit';
 import { useAppContext } from './hooks';
-
-export type Query<Data> = (connection: Connection, moment: Moment) => Promise<Data>;
 
 type QueryState<Data> = { data?: Data; error?: unknown };
 
