@@ -18,3 +18,9 @@ function BlankPreview(props: CameraPreviewProps): null {
 export function createFakeCamera(): FakeCamera {
   return { ...createFakePermission('granted'), Preview: BlankPreview };
 }
+
+/** A camera that another app is using. */
+export function FailingPreview({ onError }: CameraPreviewProps): null {
+  useEffect(() => onError(), [onError]);
+  return null;
+}

@@ -70,17 +70,15 @@ async function requestReviewItems(
   const reviewItems: ReviewItem[] = [];
   // One crop at a time, because each holds a decoded photo in memory.
   for (const detection of detections) {
-    if (signal.aborted) break;
     reviewItems.push({
       id: createId(),
       name: detection.name,
       detection,
-      photoCropPath: await saveCrop(context, scan, detection),
+      photoCropPath: signal.aborted ? null : await saveCrop(context, scan, detection),
       editedExpiry: null,
       matchChoice: null,
     });
   }
-  if (signal.aborted) await discardPhotoFiles(context, collectCropPaths(reviewItems));
   return { ok: true, data: reviewItems };
 }
 
@@ -95,9 +93,13 @@ export async function analyseScan(context: AppContext, scanId: string): Promise<
   if (!scan) return 'cancelled';
   if (!isAwaitingAnalysis(scan)) return 'analysed';
 
-  const result = await runRequest(context, scanId, (signal) =>
-    requestReviewItems(context, scan, signal),
-  );
+  // A reply that has arrived is kept: a timeout or Cancel after it only skips the remaining crops.
+  let reply: ApiResult<ReviewItem[]> | undefined;
+  const requestResult = await runRequest(context, scanId, async (signal) => {
+    reply = await requestReviewItems(context, scan, signal);
+    return reply;
+  });
+  const result = reply?.ok ? reply : requestResult;
   const outcome = getOutcome(result);
   const reviewItems = result.ok ? result.data : [];
   const wasSaved = await commit(context, async (connection) => {

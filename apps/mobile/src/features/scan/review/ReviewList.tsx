@@ -1,8 +1,7 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import Plus from 'lucide-react-native/icons/plus';
 import { useImperativeHandle, useRef, type ReactElement, type ReactNode, type Ref } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { useReducedMotion } from 'react-native-reanimated';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { ActionButton } from '../../../components/ActionButton';
 import { CardSegment } from '../../../components/Card';
 import { layoutStyles } from '../../../components/ScreenLayout';
@@ -54,13 +53,14 @@ export function ReviewList({
   onAdd,
 }: ReviewListProps): ReactNode {
   const listRef = useRef<FlashListRef<Entry>>(null);
-  const isMotionReduced = useReducedMotion();
   const entries = listEntries(review);
   const scanId = review.scan.id;
 
   useImperativeHandle(ref, () => ({
-    scrollToRow: (index) =>
-      listRef.current?.scrollToIndex({ index, viewPosition: 0.5, animated: !isMotionReduced }),
+    async scrollToRow(index) {
+      const animated = !(await AccessibilityInfo.isReduceMotionEnabled());
+      await listRef.current?.scrollToIndex({ index, viewPosition: 0.5, animated });
+    },
   }));
 
   function renderEntry(entry: Entry, index: number): ReactNode {
