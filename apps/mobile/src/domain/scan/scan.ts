@@ -50,7 +50,7 @@ export function createPendingScan(id: string, storageArea: StorageArea, takenAt:
   };
 }
 
-/** An earlier failure says nothing about a different set of photos, so it is cleared. */
+/** An earlier outcome says nothing about a different set of photos, so it is cleared. */
 export function replacePhotos(scan: Scan, photoPaths: string[]): Scan {
   return {
     ...scan,
@@ -58,6 +58,7 @@ export function replacePhotos(scan: Scan, photoPaths: string[]): Scan {
     photoCount: photoPaths.length,
     status: 'pending',
     errorMessage: null,
+    reviewItems: [],
   };
 }
 

@@ -108,6 +108,17 @@ describe('Scan', () => {
     expect(screen.getByRole('button', { name: 'Analyse' })).toBeEnabled();
   });
 
+  it("cancels the analysis on Android's back button", async () => {
+    const app = await renderApp({}, '/scan');
+    app.services.apiClient.faults.delayMs = 60_000;
+    await photographAndAnalyse();
+
+    fireEvent(screen.getByText('Looking at your food…'), 'requestClose');
+    await flushUpdates();
+
+    expect(getState(app).requests.size).toBe(0);
+  });
+
   it('replaces the spinner with a message after 45 s', async () => {
     const app = await renderApp({}, '/scan');
     app.services.apiClient.faults.delayMs = 60_000;

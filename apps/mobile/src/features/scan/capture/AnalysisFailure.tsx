@@ -6,6 +6,7 @@ import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { navigateBack } from '../../../components/navigation';
 import type { ScanOutcome } from '../../../store/scans/scan-outcome';
 import { darkColors } from '../../../theme/colors';
+import { useIsStacked } from '../../../theme/hooks';
 import { radius, sizes, spacing } from '../../../theme/metrics';
 import { DarkText } from './DarkText';
 import { PillButton } from './PillButton';
@@ -18,23 +19,28 @@ interface AnalysisFailureProps {
 
 /** Says why the analysis did not succeed. Retry is the main button of the screen. */
 export function AnalysisFailure({ message, outcome, onRetake }: AnalysisFailureProps): ReactNode {
+  const isStacked = useIsStacked();
   const needsNewPhotos = outcome === 'nothing_recognised' || outcome === 'refused';
   const OtherIcon = outcome === 'offline' ? WifiOff : CircleAlert;
   const Icon = needsNewPhotos ? ScanSearch : OtherIcon;
 
-  useEffect(() => AccessibilityInfo.announceForAccessibility(message), [message]);
+  useEffect(() => {
+    AccessibilityInfo.announceForAccessibility(message);
+  }, [message]);
 
   return (
     <View style={styles.card}>
       <View style={styles.row}>
-        <View style={styles.iconTile}>
-          <Icon size={sizes.icon} color={darkColors.tones.use_soon.text} />
-        </View>
+        {!isStacked && (
+          <View style={styles.iconTile}>
+            <Icon size={sizes.icon} color={darkColors.tones.use_soon.text} />
+          </View>
+        )}
         <View style={styles.texts}>
           <DarkText variant="bodyStrong">{message}</DarkText>
           <DarkText variant="secondary" color={darkColors.secondaryText}>
             {needsNewPhotos
-              ? 'Fill the frame with one shelf, and use the torch if it looks dim.'
+              ? 'Fill the frame with one shelf, and try the torch.'
               : 'Your photos are saved. Retry now, or later from Home.'}
           </DarkText>
         </View>

@@ -1,4 +1,4 @@
-import { useEffect, useState, type ReactNode } from 'react';
+import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
 import { ActivityIndicator, ScrollView, StyleSheet, View } from 'react-native';
 import Spinner from 'react-native-loading-spinner-overlay';
 import { Pip } from '../../../components/Pip';
@@ -10,8 +10,11 @@ import { PillButton } from './PillButton';
 const LONG_WAIT_MS = 15_000;
 const PIP_SIZE = 104;
 
-/** Covers the screen while it is mounted. */
-export function AnalysisSpinner({ onCancel }: { onCancel(): void }): ReactNode {
+interface AnalysisSpinnerProps {
+  onCancel(): void;
+}
+
+function ProgressCard({ onCancel }: AnalysisSpinnerProps): ReactNode {
   const [isLongWait, setIsLongWait] = useState(false);
 
   useEffect(() => {
@@ -19,35 +22,41 @@ export function AnalysisSpinner({ onCancel }: { onCancel(): void }): ReactNode {
     return () => clearTimeout(timeoutId);
   }, []);
 
+  // Android's back button closes the overlay without a callback, so its closing is the signal.
+  const cancelOnClose = useEffectEvent(onCancel);
+  useEffect(() => () => cancelOnClose(), []);
+
   return (
-    <Spinner visible spinnerKey="analysis" overlayColor={darkColors.scrim}>
-      <ScrollView contentContainerStyle={styles.backdrop}>
-        <View onAccessibilityEscape={onCancel} style={styles.card}>
-          <Pip size={PIP_SIZE} expression="thinking" />
-          <DarkText role="heading" variant="heading" isCentred>
-            Looking at your food…
-          </DarkText>
-          <DarkText
-            aria-live="polite"
-            variant="secondary"
-            color={darkColors.secondaryText}
-            isCentred
-          >
-            {isLongWait
-              ? 'Still looking. A full shelf takes a little longer.'
-              : 'Pip is naming each item and checking how fresh it is.'}
-          </DarkText>
-          <ActivityIndicator
-            aria-label="Analysing"
-            size="large"
-            color={darkColors.primary}
-            style={styles.indicator}
-          />
-          <View style={styles.button}>
-            <PillButton label="Cancel" onPress={onCancel} />
-          </View>
+    <ScrollView contentContainerStyle={styles.backdrop}>
+      <View onAccessibilityEscape={onCancel} style={styles.card}>
+        <Pip size={PIP_SIZE} expression="thinking" />
+        <DarkText role="heading" variant="heading" isCentred>
+          Looking at your food…
+        </DarkText>
+        <DarkText aria-live="polite" variant="secondary" color={darkColors.secondaryText} isCentred>
+          {isLongWait
+            ? 'Still looking. A full shelf takes a little longer.'
+            : 'Pip is naming each item and checking how fresh it is.'}
+        </DarkText>
+        <ActivityIndicator
+          aria-label="Analysing"
+          size="large"
+          color={darkColors.primary}
+          style={styles.indicator}
+        />
+        <View style={styles.button}>
+          <PillButton label="Cancel" onPress={onCancel} />
         </View>
-      </ScrollView>
+      </View>
+    </ScrollView>
+  );
+}
+
+/** Covers the screen while it is mounted. It calls `onCancel` when it closes, for any reason. */
+export function AnalysisSpinner({ onCancel }: AnalysisSpinnerProps): ReactNode {
+  return (
+    <Spinner visible cancelable spinnerKey="analysis" overlayColor={darkColors.scrim}>
+      <ProgressCard onCancel={onCancel} />
     </Spinner>
   );
 }

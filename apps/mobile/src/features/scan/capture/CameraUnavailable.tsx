@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Pip } from '../../../components/Pip';
 import { darkColors } from '../../../theme/colors';
+import { useIsStacked } from '../../../theme/hooks';
 import { spacing } from '../../../theme/metrics';
 import { DarkText } from './DarkText';
 import { PillButton } from './PillButton';
@@ -26,6 +27,7 @@ const WORDING: Record<CameraProblem, { title: string; message: string; buttonLab
   },
 };
 
+const MAX_CONTENT_WIDTH = 300;
 const PIP_SHARE_OF_SCREEN_HEIGHT = 0.13;
 
 interface CameraUnavailableProps {
@@ -35,13 +37,16 @@ interface CameraUnavailableProps {
 
 export function CameraUnavailable({ problem, onResolve }: CameraUnavailableProps): ReactNode {
   const { title, message, buttonLabel } = WORDING[problem];
+  const isStacked = useIsStacked();
   const { height } = useWindowDimensions();
   return (
     <View style={styles.container}>
-      <Pip
-        size={height * PIP_SHARE_OF_SCREEN_HEIGHT}
-        expression={problem === 'undetermined' ? 'happy' : 'concerned'}
-      />
+      {!isStacked && (
+        <Pip
+          size={height * PIP_SHARE_OF_SCREEN_HEIGHT}
+          expression={problem === 'undetermined' ? 'happy' : 'concerned'}
+        />
+      )}
       <DarkText role="heading" variant="heading" isCentred>
         {title}
       </DarkText>
@@ -53,12 +58,15 @@ export function CameraUnavailable({ problem, onResolve }: CameraUnavailableProps
       >
         {message}
       </DarkText>
-      <PillButton label={buttonLabel} isPrimary onPress={onResolve} />
+      <View style={styles.button}>
+        <PillButton label={buttonLabel} isPrimary onPress={onResolve} />
+      </View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   container: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: spacing.sm },
-  message: { maxWidth: 300, marginBottom: spacing.sm },
+  message: { maxWidth: MAX_CONTENT_WIDTH, marginBottom: spacing.sm },
+  button: { width: '100%', maxWidth: MAX_CONTENT_WIDTH },
 });

@@ -7,6 +7,7 @@ import { layoutStyles } from '../../../components/ScreenLayout';
 import { Touchable } from '../../../components/Touchable';
 import { useAppState } from '../../../store/hooks';
 import { darkColors, photoOverlayColors } from '../../../theme/colors';
+import { useIsStacked } from '../../../theme/hooks';
 import { radius, sizes, spacing } from '../../../theme/metrics';
 import { maxFontScales } from '../../../theme/typography';
 import { DarkText } from './DarkText';
@@ -40,14 +41,23 @@ interface CapturePanelProps {
 }
 
 export function CapturePanel({ session, isCameraReady, onCapture }: CapturePanelProps): ReactNode {
+  const isStacked = useIsStacked();
   const insets = useSafeAreaInsets();
   const hasSeenUploadNotice = useAppState((state) => state.flags.includes('upload_notice_seen'));
   const { scan, activity, isFull } = session;
   const canAddPhoto = activity === 'idle' && !isFull;
+  const mainButton = (
+    <PillButton
+      label={scan?.errorMessage ? 'Retry' : 'Analyse'}
+      isPrimary
+      isDisabled={!scan || activity !== 'idle'}
+      onPress={session.analyse}
+    />
+  );
   return (
     <View style={[styles.panel, { paddingBottom: Math.max(insets.bottom, spacing.lg) }]}>
       <View style={[layoutStyles.column, styles.content]}>
-        <PhotoSlots session={session} />
+        {(!isStacked || scan) && <PhotoSlots session={session} />}
         <View style={styles.controls}>
           <View style={styles.side}>
             <Touchable
@@ -68,17 +78,10 @@ export function CapturePanel({ session, isCameraReady, onCapture }: CapturePanel
             <View style={styles.shutter} />
           </Touchable>
           <View style={styles.side}>
-            <View style={styles.mainButton}>
-              <PillButton
-                label={scan?.errorMessage ? 'Retry' : 'Analyse'}
-                isPrimary
-                isCompact
-                isDisabled={!scan || activity !== 'idle'}
-                onPress={session.analyse}
-              />
-            </View>
+            {!isStacked && <View style={styles.mainButton}>{mainButton}</View>}
           </View>
         </View>
+        {isStacked && scan && mainButton}
         {!hasSeenUploadNotice && <UploadNotice />}
       </View>
     </View>

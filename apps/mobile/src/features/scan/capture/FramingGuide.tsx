@@ -1,9 +1,17 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View, type ViewStyle } from 'react-native';
+import Svg, { Path } from 'react-native-svg';
 import { photoOverlayColors } from '../../../theme/colors';
 import { radius, sizes, spacing } from '../../../theme/metrics';
 import { maxFontScales } from '../../../theme/typography';
 import { DarkText } from './DarkText';
+
+/** Drawn twice: the dark outline keeps it visible against the white walls of a fridge. */
+const CORNER_PATH = {
+  d: 'M4 36V18A14 14 0 0 1 18 4H36',
+  fill: 'none',
+  strokeLinecap: 'round',
+} as const;
 
 const CORNER_STYLES: ViewStyle[] = [
   { top: 0, left: 0 },
@@ -18,7 +26,21 @@ export function FramingGuide({ hint }: { hint: string }): ReactNode {
     <View style={styles.guide}>
       <View style={styles.frame}>
         {CORNER_STYLES.map((cornerStyle, index) => (
-          <View key={index} style={[styles.corner, cornerStyle]} />
+          <Svg
+            key={index}
+            width={sizes.chip}
+            height={sizes.chip}
+            viewBox="0 0 40 40"
+            style={[styles.corner, cornerStyle]}
+          >
+            <Path
+              {...CORNER_PATH}
+              stroke={photoOverlayColors.scrim}
+              strokeOpacity={0.5}
+              strokeWidth={7}
+            />
+            <Path {...CORNER_PATH} stroke={photoOverlayColors.foreground} strokeWidth={4} />
+          </Svg>
         ))}
       </View>
       <View aria-live="polite" style={styles.hint}>
@@ -40,12 +62,6 @@ const styles = StyleSheet.create({
   frame: { flex: 1, minHeight: 2 * sizes.chip },
   corner: {
     position: 'absolute',
-    width: sizes.chip,
-    height: sizes.chip,
-    borderTopWidth: 4,
-    borderLeftWidth: 4,
-    borderTopLeftRadius: radius.control,
-    borderColor: photoOverlayColors.foreground,
   },
   hint: {
     alignSelf: 'center',

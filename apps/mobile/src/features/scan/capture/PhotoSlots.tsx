@@ -6,8 +6,9 @@ import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { Touchable } from '../../../components/Touchable';
 import { useServices } from '../../../store/hooks';
 import { darkColors, photoOverlayColors } from '../../../theme/colors';
+import { useIsStacked } from '../../../theme/hooks';
 import { radius, sizes, spacing } from '../../../theme/metrics';
-import { maxFontScales } from '../../../theme/typography';
+
 import { DarkText } from './DarkText';
 import type { ScanSession } from './use-scan-session';
 
@@ -15,6 +16,7 @@ const SLOT_INDEXES = Array.from({ length: MAX_PHOTO_COUNT }, (_, index) => index
 
 export function PhotoSlots({ session }: { session: ScanSession }): ReactNode {
   const { photoStorage } = useServices();
+  const isStacked = useIsStacked();
   const photoPaths = session.scan?.photoPaths ?? [];
 
   function renderSlot(index: number): ReactNode {
@@ -45,17 +47,19 @@ export function PhotoSlots({ session }: { session: ScanSession }): ReactNode {
   return (
     <View style={styles.row}>
       {SLOT_INDEXES.map(renderSlot)}
-      <DarkText
-        aria-live="polite"
-        variant="secondary"
-        color={darkColors.secondaryText}
-        maxFontSizeMultiplier={maxFontScales.fixedFrame}
-        style={styles.count}
-      >
-        {photoPaths.length === 0
-          ? `Up to ${MAX_PHOTO_COUNT} photos`
-          : `${photoPaths.length} of ${MAX_PHOTO_COUNT} photos`}
-      </DarkText>
+      {!isStacked && (
+        <DarkText
+          aria-live="polite"
+          variant="secondary"
+          color={darkColors.secondaryText}
+
+          style={styles.count}
+        >
+          {photoPaths.length === 0
+            ? `Up to ${MAX_PHOTO_COUNT} photos`
+            : `${photoPaths.length} of ${MAX_PHOTO_COUNT} photos`}
+        </DarkText>
+      )}
     </View>
   );
 }

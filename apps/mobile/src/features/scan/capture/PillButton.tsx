@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 import { Touchable } from '../../../components/Touchable';
 import { darkColors } from '../../../theme/colors';
 import { radius, sizes, spacing } from '../../../theme/metrics';
-import { maxFontScales } from '../../../theme/typography';
+
 import { DarkText } from './DarkText';
 
 interface PillButtonProps {
@@ -11,30 +11,21 @@ interface PillButtonProps {
   onPress(): void;
   isPrimary?: boolean;
   isDisabled?: boolean;
-  /** For the space beside the shutter. */
-  isCompact?: boolean;
 }
 
 /** The button of the Scan screen, which is dark in both themes. */
-export function PillButton({
-  label,
-  onPress,
-  isPrimary,
-  isDisabled,
-  isCompact,
-}: PillButtonProps): ReactNode {
+export function PillButton({ label, onPress, isPrimary, isDisabled }: PillButtonProps): ReactNode {
   return (
     <Touchable
       label={label}
       onPress={onPress}
       disabled={isDisabled}
-      style={[styles.button, isPrimary && styles.primary, isCompact && styles.compact]}
+      style={[styles.button, isPrimary && styles.primary]}
     >
       <DarkText
         variant="bodyStrong"
         isCentred
         color={isPrimary ? darkColors.onPrimary : darkColors.text}
-        {...(isCompact && { numberOfLines: 1, maxFontSizeMultiplier: maxFontScales.fixedFrame })}
       >
         {label}
       </DarkText>
@@ -46,11 +37,10 @@ const styles = StyleSheet.create({
   button: {
     justifyContent: 'center',
     minHeight: sizes.button,
-    paddingHorizontal: spacing.xl,
+    paddingHorizontal: spacing.md,
     paddingVertical: spacing.sm,
     borderRadius: radius.pill,
     backgroundColor: darkColors.insetSurface,
   },
   primary: { backgroundColor: darkColors.primary },
-  compact: { paddingHorizontal: spacing.sm },
 });

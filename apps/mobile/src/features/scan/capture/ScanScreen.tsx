@@ -1,4 +1,4 @@
-import { useIsFocused } from 'expo-router';
+import { useFocusEffect, useIsFocused } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import { useCallback, useRef, useState, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
@@ -38,6 +38,9 @@ export function ScanScreen(): ReactNode {
   const [isTorchOn, setIsTorchOn] = useState(false);
   const handleReady = useCallback(() => setCameraState('ready'), []);
   const handleError = useCallback(() => setCameraState('failed'), []);
+
+  // The preview is unmounted on blur, and must report that it is ready again.
+  useFocusEffect(useCallback(() => () => setCameraState('starting'), []));
 
   const hasPreview = isFocused && permission === 'granted' && cameraState !== 'failed';
   const isCameraReady = hasPreview && cameraState === 'ready';
@@ -104,7 +107,7 @@ export function ScanScreen(): ReactNode {
         <View style={styles.notice}>{isFocused && <NoticeBar />}</View>
       </View>
       <CapturePanel session={session} isCameraReady={isCameraReady} onCapture={capturePhoto} />
-      {isAnalysing && <AnalysisSpinner onCancel={session.cancelAnalysis} />}
+      {isAnalysing && isFocused && <AnalysisSpinner onCancel={session.cancelAnalysis} />}
     </View>
   );
 }

@@ -9,7 +9,8 @@ import { Touchable } from '../../../components/Touchable';
 import { darkColors, photoOverlayColors } from '../../../theme/colors';
 import { useIsStacked } from '../../../theme/hooks';
 import { radius, sizes, spacing } from '../../../theme/metrics';
-import { maxFontScales } from '../../../theme/typography';
+
+import { useIsNarrow } from '../use-is-narrow';
 import { DarkText } from './DarkText';
 import type { ScanSession } from './use-scan-session';
 
@@ -17,6 +18,8 @@ const AREA_LABELS: Record<StorageArea, string> = {
   fridge: 'Fridge',
   produce_drawer: 'Produce drawer',
 };
+
+const SHORT_AREA_LABELS = { ...AREA_LABELS, produce_drawer: 'Drawer' };
 
 interface TorchProps {
   isOn: boolean;
@@ -39,6 +42,7 @@ function TorchButton({ isOn, onToggle }: TorchProps): ReactNode {
 }
 
 function AreaSelector({ session }: { session: ScanSession }): ReactNode {
+  const visibleLabels = useIsNarrow() ? SHORT_AREA_LABELS : AREA_LABELS;
   return (
     <View role="radiogroup" aria-label="Area to scan" style={styles.selector}>
       {STORAGE_AREAS.map((area) => {
@@ -58,9 +62,9 @@ function AreaSelector({ session }: { session: ScanSession }): ReactNode {
               variant="secondaryStrong"
               color={isSelected ? darkColors.background : photoOverlayColors.foreground}
               numberOfLines={1}
-              maxFontSizeMultiplier={maxFontScales.fixedFrame}
             >
-              {AREA_LABELS[area]}
+              {' '}
+              {visibleLabels[area]}
             </DarkText>
           </Touchable>
         );
@@ -91,7 +95,7 @@ export function ScanToolbar({ session, torch }: ScanToolbarProps): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  toolbar: { gap: spacing.sm, paddingHorizontal: spacing.sm + 2, paddingTop: spacing.md },
+  toolbar: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingTop: spacing.md },
   row: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
   slot: { width: sizes.touchTarget, height: sizes.touchTarget },
   torch: {
@@ -112,7 +116,7 @@ const styles = StyleSheet.create({
   option: {
     justifyContent: 'center',
     minHeight: sizes.chip,
-    paddingHorizontal: spacing.md - 1,
+    paddingHorizontal: spacing.md,
     borderRadius: radius.pill,
   },
   selectedOption: { backgroundColor: photoOverlayColors.foreground },

@@ -1,5 +1,5 @@
 import { MAX_PHOTO_COUNT, type StorageArea } from '@crisper/shared';
-import { router } from 'expo-router';
+import { router, useNavigation } from 'expo-router';
 import { useRef, useState } from 'react';
 import type { Scan } from '../../../domain/scan/scan';
 import type { AppContext } from '../../../store/app-context';
@@ -43,6 +43,7 @@ async function uploadScan(context: AppContext, scanId: string): Promise<ScanOutc
 /** The state and the actions of the Scan screen. */
 export function useScanSession(): ScanSession {
   const context = useAppContext();
+  const navigation = useNavigation();
   const [scanId] = useState(() => context.services.createId());
   const [storageArea, setStorageArea] = useState<StorageArea>('fridge');
   const [activity, setActivity] = useState<Activity>('idle');
@@ -73,7 +74,7 @@ export function useScanSession(): ScanSession {
     const result = await actions.upload(scanId);
     if (!result.ok) return;
     setLastOutcome(result.value);
-    if (result.value === 'analysed') router.replace(`/review/${scanId}`);
+    if (result.value === 'analysed' && navigation.isFocused()) router.replace(`/review/${scanId}`);
   }
 
   return {

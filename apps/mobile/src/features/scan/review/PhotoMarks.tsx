@@ -5,13 +5,16 @@ import { ThemedText } from '../../../components/ThemedText';
 import { Touchable } from '../../../components/Touchable';
 import type { Size } from '../../../domain/scan/photo-geometry';
 import { lightColors, photoOverlayColors } from '../../../theme/colors';
+import { useIsStacked } from '../../../theme/hooks';
 import { radius, sizes, spacing } from '../../../theme/metrics';
 import { maxFontScales } from '../../../theme/typography';
 import { sortLargestFirst, type PhotoMark } from './marked-photos';
 
 /** On a more crowded photo, or a narrower box, only the selected mark shows its name. */
 const MAX_LABELLED_MARK_COUNT = 16;
-const MIN_LABELLED_WIDTH = 64;
+const MIN_LABELLED_WIDTH = 40;
+/** Room for a short name, even on a box that is narrower. */
+const MIN_LABEL_SPACE = 64;
 const MAX_SELECTED_LABEL_WIDTH = 160;
 
 export interface MarkSelection {
@@ -53,7 +56,11 @@ function MarkLabel({
         styles.label,
         isSelected && styles.selectedLabel,
         { bottom: size.height - top - height },
-        { maxWidth: isSelected ? MAX_SELECTED_LABEL_WIDTH : width + spacing.sm },
+        {
+          maxWidth: isSelected
+            ? MAX_SELECTED_LABEL_WIDTH
+            : Math.max(width + spacing.sm, MIN_LABEL_SPACE),
+        },
         growsLeftwards ? { right: size.width - left - width } : { left },
       ]}
     >
@@ -72,9 +79,9 @@ function MarkLabel({
 
 /** The boxes and names that lie on a photo. */
 export function PhotoMarks({ marks, size, selectedId, onSelect }: PhotoMarksProps): ReactNode {
+  const hasRoomForLabels = !useIsStacked() && marks.length <= MAX_LABELLED_MARK_COUNT;
   const isLabelled = ({ id, box }: PhotoMark): boolean =>
-    id === selectedId ||
-    (marks.length <= MAX_LABELLED_MARK_COUNT && box.width * size.width >= MIN_LABELLED_WIDTH);
+    id === selectedId || (hasRoomForLabels && box.width * size.width >= MIN_LABELLED_WIDTH);
 
   return (
     <>
@@ -88,7 +95,12 @@ export function PhotoMarks({ marks, size, selectedId, onSelect }: PhotoMarksProp
             aria-selected={isSelected}
             onPress={() => onSelect(mark.id)}
             hitSlop={Math.max(0, (sizes.touchTarget - Math.min(frame.width, frame.height)) / 2)}
-            style={[styles.box, isSelected && styles.selectedBox, frame]}
+            style={[
+              styles.box,
+              { borderColor: lightColors.tones[mark.group].accent },
+              isSelected && styles.selectedBox,
+              frame,
+            ]}
           />
         );
       })}
@@ -104,9 +116,8 @@ const styles = StyleSheet.create({
     position: 'absolute',
     borderRadius: radius.chip,
     borderWidth: 2,
-    borderColor: photoOverlayColors.foreground,
-    // The outline keeps the box visible against the white walls of a fridge.
-    boxShadow: `0 0 2px ${photoOverlayColors.scrim}`,
+    // The outline keeps the box visible against food of the same colour.
+    boxShadow: `0 0 0 1px ${photoOverlayColors.foreground}`,
   },
   selectedBox: {
     borderWidth: 3,

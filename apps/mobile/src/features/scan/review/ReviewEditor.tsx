@@ -13,6 +13,7 @@ import { toLocalDate } from '../../../domain/dates';
 import type { ScanReview } from '../../../domain/scan/review';
 import { formatCount, formatPastDate } from '../../../domain/wording';
 import { useAppState } from '../../../store/hooks';
+import { useIsStacked } from '../../../theme/hooks';
 import { spacing } from '../../../theme/metrics';
 import { listMarkedPhotos } from './marked-photos';
 import { PhotoPreview } from './PhotoPreview';
@@ -42,6 +43,7 @@ export function ReviewEditor({
   const today = useAppState((state) => state.today);
   const timeZone = useAppState((state) => state.timeZone);
   const { height, fontScale } = useWindowDimensions();
+  const isStacked = useIsStacked();
   const listRef = useRef<ReviewListHandle>(null);
   const [selectedId, setSelectedId] = useState<string>();
   const [photoIndex, setPhotoIndex] = useState(0);
@@ -52,6 +54,8 @@ export function ReviewEditor({
   const scanDate = toLocalDate(scan.takenAt, timeZone);
   const selectedRow = rows.find(({ reviewItem }) => reviewItem.id === selectedId);
   const isTall = height / fontScale >= MIN_HEIGHT_FOR_FIXED_PHOTO;
+  const itemCount = formatCount(rows.length, 'item');
+  const title = isStacked ? itemCount : `${itemCount} found`;
   const closeSheet = (): void => setOpenSheet(undefined);
 
   function select(reviewItemId: string): void {
@@ -91,11 +95,13 @@ export function ReviewEditor({
       header={
         <>
           <ScreenHeader
-            title={rows.length > 0 ? `${formatCount(rows.length, 'item')} found` : 'No items'}
-            subtitle={isTall && rows.length > 0 ? 'Tap one to correct it' : undefined}
+            title={rows.length > 0 ? title : 'No items'}
+            subtitle={!isStacked && rows.length > 0 ? 'Tap one to correct it' : undefined}
             onBack={navigateBack}
           >
-            <RoundButton label="Add an item" icon={Plus} onPress={() => setOpenSheet('add')} />
+            {!isStacked && (
+              <RoundButton label="Add an item" icon={Plus} onPress={() => setOpenSheet('add')} />
+            )}
           </ScreenHeader>
           {isTall && photoPreview}
         </>
@@ -104,7 +110,7 @@ export function ReviewEditor({
         <>
           {isTall && disclaimer}
           <ActionButton
-            label={rows.length > 0 ? `Confirm ${formatCount(rows.length, 'item')}` : 'Confirm'}
+            label={rows.length > 0 && !isStacked ? `Confirm ${itemCount}` : 'Confirm'}
             icon={Check}
             isBusy={isFinishing}
             isDisabled={rows.length + unseenRows.length === 0}

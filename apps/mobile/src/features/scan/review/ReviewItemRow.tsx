@@ -10,8 +10,9 @@ import type { ReviewRow } from '../../../domain/scan/review';
 import { formatCount } from '../../../domain/wording';
 import { useAction, useAppState } from '../../../store/hooks';
 import { updateReviewItem } from '../../../store/scans/corrections';
-import { createStylesHook, useColors, useIsStacked } from '../../../theme/hooks';
+import { createStylesHook, useColors } from '../../../theme/hooks';
 import { sizes, spacing } from '../../../theme/metrics';
+import { useIsNarrow } from '../use-is-narrow';
 import { MatchChoice } from './MatchChoice';
 
 interface ReviewItemRowProps {
@@ -24,7 +25,7 @@ interface ReviewItemRowProps {
 export function ReviewItemRow({ scanId, row, isSelected, onPress }: ReviewItemRowProps): ReactNode {
   const styles = useStyles();
   const colors = useColors();
-  const isStacked = useIsStacked();
+  const isNarrow = useIsNarrow();
   const today = useAppState((state) => state.today);
   const update = useAction(updateReviewItem);
   const { reviewItem, estimate, match, result, offersEstimate } = row;
@@ -48,10 +49,10 @@ export function ReviewItemRow({ scanId, row, isSelected, onPress }: ReviewItemRo
         style={styles.summary}
       >
         <FoodSummary {...summary} />
-        <EllipsisVertical size={sizes.icon} color={colors.secondaryText} />
+        {!isNarrow && <EllipsisVertical size={sizes.icon} color={colors.secondaryText} />}
       </Touchable>
       {match && (
-        <View style={[styles.questions, !isStacked && styles.indentedQuestions]}>
+        <View style={[styles.questions, !isNarrow && styles.indentedQuestions]}>
           <MatchChoice
             match={match}
             onChoose={(isSame) =>
@@ -61,7 +62,7 @@ export function ReviewItemRow({ scanId, row, isSelected, onPress }: ReviewItemRo
           {offersEstimate && (
             <>
               <ThemedText variant="secondary" tone="neutral">
-                You set this date, but it looks like it needs using sooner.
+                It may not last until the date that you set.
               </ThemedText>
               <ChipRow>
                 <ChoiceChip
@@ -90,5 +91,5 @@ const useStyles = createStylesHook((colors) => ({
     paddingRight: spacing.sm,
   },
   questions: { gap: spacing.sm, paddingHorizontal: spacing.md, paddingBottom: spacing.md },
-  indentedQuestions: { paddingLeft: sizes.thumbnail + 2 * spacing.md, paddingRight: 0 },
+  indentedQuestions: { paddingLeft: sizes.thumbnail + 2 * spacing.md },
 }));

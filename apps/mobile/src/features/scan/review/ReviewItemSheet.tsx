@@ -2,12 +2,15 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import Trash2 from 'lucide-react-native/icons/trash-2';
 import { useState, type ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
+import { StyleSheet, View } from 'react-native';
 import * as z from 'zod';
 import { ActionButton } from '../../../components/ActionButton';
 import { ButtonRow } from '../../../components/ButtonRow';
 import { DaysField } from '../../../components/DaysField';
+import { FoodThumbnail } from '../../../components/food/FoodThumbnail';
 import { FormTextField } from '../../../components/FormTextField';
 import { Sheet } from '../../../components/Sheet';
+import { ThemedText } from '../../../components/ThemedText';
 import { addCalendarDays } from '../../../domain/dates';
 import { getDaysLeft } from '../../../domain/items/expiry';
 import { daysInputSchema, nameInputSchema } from '../../../domain/items/item-input';
@@ -18,6 +21,8 @@ import {
   removeReviewItem,
   updateReviewItem,
 } from '../../../store/scans/corrections';
+import { useIsStacked } from '../../../theme/hooks';
+import { spacing } from '../../../theme/metrics';
 
 const formSchema = z.object({
   name: nameInputSchema,
@@ -43,6 +48,7 @@ export function ReviewItemSheet({
   onClose,
 }: ReviewItemSheetProps): ReactNode {
   const { createId } = useServices();
+  const isStacked = useIsStacked();
   const today = useAppState((state) => state.today);
   const add = useAction(addReviewItem);
   const update = useAction(updateReviewItem);
@@ -75,21 +81,30 @@ export function ReviewItemSheet({
     if ((await remove(scanId, id)).ok) onClose();
   }
 
+  const removeButton = row && (
+    <ActionButton label="Remove" icon={Trash2} variant="destructive" onPress={removeRow} />
+  );
+
   return (
     <Sheet
-      title={row ? 'Correct this item' : 'Add a missed item'}
-      subtitle={row?.result.reason || undefined}
+      title={row ? 'Edit item' : 'Add an item'}
       onClose={onClose}
       hasUnsavedInput={isDirty}
       footer={
         <ButtonRow>
-          {row && (
-            <ActionButton label="Remove" icon={Trash2} variant="destructive" onPress={removeRow} />
-          )}
+          {!isStacked && removeButton}
           <ActionButton label={row ? 'Save' : 'Add item'} onPress={save} />
         </ButtonRow>
       }
     >
+      {row && row.result.reason !== '' && (
+        <View style={styles.reason}>
+          <FoodThumbnail food={row.result} />
+          <ThemedText variant="secondary" tone="neutral">
+            {row.result.reason}
+          </ThemedText>
+        </View>
+      )}
       <FormTextField
         control={control}
         name="name"
@@ -106,6 +121,11 @@ export function ReviewItemSheet({
         label={row ? 'Days left' : 'Days left (optional)'}
         hint={row ? undefined : 'Leave it empty for the usual time that this food keeps.'}
       />
+      {isStacked && removeButton}
     </Sheet>
   );
 }
+
+const styles = StyleSheet.create({
+  reason: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+});
