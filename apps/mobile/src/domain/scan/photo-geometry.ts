@@ -5,12 +5,12 @@ export interface Size {
   height: number;
 }
 
-export interface PixelRectangle extends Size {
+interface PixelRectangle extends Size {
   originX: number;
   originY: number;
 }
 
-export interface PhotoLocation {
+interface PhotoLocation {
   photoPath: string;
   box: BoundingBox;
 }

@@ -7,7 +7,7 @@ import { showNotice } from '../notices';
 
 // Each correction is stored on the scan at once, and changes no item until the scan is confirmed.
 
-export type ReviewItemChanges = Partial<Pick<ReviewItem, 'name' | 'editedExpiry' | 'matchChoice'>>;
+type ReviewItemChanges = Partial<Pick<ReviewItem, 'name' | 'editedExpiry' | 'matchChoice'>>;
 
 /** Returns the scan as it was before, or undefined when it is not waiting for its review. */
 function correctScan(

@@ -9,7 +9,7 @@ import { discardScanFiles } from './remove-scan';
 // The first photo creates a pending scan, so that leaving the screen or the app loses nothing.
 
 /** The scan that is being photographed. It has no row before its first photo. */
-export type ScanDraft = Pick<Scan, 'id' | 'storageArea'>;
+type ScanDraft = Pick<Scan, 'id' | 'storageArea'>;
 
 export async function addScanPhoto(
   context: AppContext,

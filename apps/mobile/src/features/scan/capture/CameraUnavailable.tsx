@@ -7,7 +7,7 @@ import { spacing } from '../../../theme/metrics';
 import { DarkText } from './DarkText';
 import { PillButton } from './PillButton';
 
-export type CameraProblem = 'undetermined' | 'denied' | 'failed';
+type CameraProblem = 'undetermined' | 'denied' | 'failed';
 
 const WORDING: Record<CameraProblem, { title: string; message: string; buttonLabel: string }> = {
   undetermined: {

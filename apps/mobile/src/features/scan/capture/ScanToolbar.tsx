@@ -7,10 +7,9 @@ import { navigateBack } from '../../../components/navigation';
 import { RoundButton } from '../../../components/RoundButton';
 import { Touchable } from '../../../components/Touchable';
 import { darkColors, photoOverlayColors } from '../../../theme/colors';
-import { useIsStacked } from '../../../theme/hooks';
+import { useIsNarrow, useIsStacked } from '../../../theme/hooks';
 import { radius, sizes, spacing } from '../../../theme/metrics';
 
-import { useIsNarrow } from '../use-is-narrow';
 import { DarkText } from './DarkText';
 import type { ScanSession } from './use-scan-session';
 

@@ -10,9 +10,8 @@ import type { ReviewRow } from '../../../domain/scan/review';
 import { formatCount } from '../../../domain/wording';
 import { useAction, useAppState } from '../../../store/hooks';
 import { updateReviewItem } from '../../../store/scans/corrections';
-import { createStylesHook, useColors } from '../../../theme/hooks';
+import { createStylesHook, useColors, useIsNarrow } from '../../../theme/hooks';
 import { sizes, spacing } from '../../../theme/metrics';
-import { useIsNarrow } from '../use-is-narrow';
 import { MatchChoice } from './MatchChoice';
 
 interface ReviewItemRowProps {
@@ -62,7 +61,7 @@ export function ReviewItemRow({ scanId, row, isSelected, onPress }: ReviewItemRo
           {offersEstimate && (
             <>
               <ThemedText variant="secondary" tone="neutral">
-                It may not last until the date that you set.
+                It may not last until your date.
               </ThemedText>
               <ChipRow>
                 <ChoiceChip

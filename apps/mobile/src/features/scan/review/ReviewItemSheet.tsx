@@ -109,7 +109,7 @@ export function ReviewItemSheet({
         control={control}
         name="name"
         label="Name"
-        placeholder="Cheddar"
+        placeholder="For example, cheddar"
         autoFocus={!row}
         selectTextOnFocus
         returnKeyType="done"

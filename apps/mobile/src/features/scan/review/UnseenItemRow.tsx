@@ -23,7 +23,7 @@ export function UnseenItemRow({ scanId, row }: { scanId: string; row: UnseenRow 
       <View style={styles.food}>
         <FoodThumbnail food={item} size={sizes.chip} />
         <ThemedText variant="bodyStrong" numberOfLines={2}>
-          {capitalize(item.name)}
+          {item.name}
         </ThemedText>
         <Tag
           label={formatCount(getDaysLeft(item, today), 'day')}

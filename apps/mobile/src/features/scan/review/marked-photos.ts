@@ -3,7 +3,6 @@ import type { LocalDate } from '../../../domain/dates';
 import { getItemGroup, type ItemGroup } from '../../../domain/items/expiry';
 import { locateDetection } from '../../../domain/scan/photo-geometry';
 import type { ScanReview } from '../../../domain/scan/review';
-import { capitalize } from '../../../domain/wording';
 
 export interface PhotoMark {
   /** The id of the ReviewItem. */
@@ -25,7 +24,7 @@ export function listMarkedPhotos({ scan, rows }: ScanReview, today: LocalDate): 
     marks: rows.flatMap(({ reviewItem, result }) => {
       const location = locateDetection(reviewItem.detection, scan.photoPaths);
       if (location?.photoPath !== path) return [];
-      const name = capitalize(result.name);
+      const { name } = result;
       return { id: reviewItem.id, name, group: getItemGroup(result, today), box: location.box };
     }),
   }));
