@@ -107,3 +107,7 @@ export function findNextTimer({ timers }: CookingSession): CookingTimer | undefi
     .sort((first, second) => first.deadline - second.deadline);
   return earliestTimer ?? timers[0];
 }
+
+export function hasRunningTimer({ timers }: CookingSession, now: Timestamp): boolean {
+  return timers.some((timer) => timer.state === 'running' && timer.deadline > now);
+}

@@ -36,6 +36,7 @@ export function CookingBar(): ReactNode {
 
   if (!session) return null;
   const timer = findNextTimer(session);
+  const hasRoomForText = !isStacked || !timer;
   const stepPosition = formatStepPosition(session);
   return (
     <View style={styles.bar}>
@@ -45,15 +46,17 @@ export function CookingBar(): ReactNode {
           onPress={() => router.navigate('/cooking')}
           style={styles.link}
         >
-          {!isStacked && <CookingPot size={sizes.largeIcon} color={colors.tones.primary.text} />}
+          <CookingPot size={sizes.largeIcon} color={colors.tones.primary.text} />
           <View style={styles.texts}>
-            <ThemedText variant={isStacked ? 'label' : 'secondaryStrong'} numberOfLines={1}>
-              {isStacked ? 'Cooking' : session.title}
-            </ThemedText>
-            {!isStacked && (
-              <ThemedText variant="caption" tone="primary" numberOfLines={1}>
-                {stepPosition}
-              </ThemedText>
+            {hasRoomForText && (
+              <>
+                <ThemedText variant="secondaryStrong" numberOfLines={1}>
+                  {session.title}
+                </ThemedText>
+                <ThemedText variant="caption" tone="primary" numberOfLines={1}>
+                  {stepPosition}
+                </ThemedText>
+              </>
             )}
           </View>
           {timer && <CountdownTag timer={timer} />}

@@ -4,9 +4,9 @@ import { useCallback, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { ActionButton } from '../../components/ActionButton';
 import { ScreenLayout } from '../../components/ScreenLayout';
-import type { CookingSession } from '../../domain/cooking/session';
+import { hasRunningTimer, type CookingSession } from '../../domain/cooking/session';
 import { goToStep, loadCookingSession } from '../../store/cooking/session';
-import { useAction } from '../../store/hooks';
+import { useAction, useServices } from '../../store/hooks';
 import { useQuery } from '../../store/use-query';
 import { spacing } from '../../theme/metrics';
 import { CookingHeader } from './CookingHeader';
@@ -20,6 +20,7 @@ function CookingSteps({ session }: { session: CookingSession }): ReactNode {
   // Releasing the lock rejects when Android has already destroyed the activity.
   useKeepAwake(undefined, { suppressDeactivateWarnings: true });
   const [openSheet, setOpenSheet] = useState<'recipe' | 'finish'>();
+  const { clock } = useServices();
   const showStep = useAction(goToStep);
   const { stepIndex, steps } = session;
   const isLastStep = stepIndex === steps.length - 1;
@@ -51,7 +52,9 @@ function CookingSteps({ session }: { session: CookingSession }): ReactNode {
       <OtherTimers session={session} onSelectStep={showStep} />
       {openSheet === 'recipe' && <RecipeSheet session={session} onClose={closeSheet} />}
       {openSheet === 'finish' && <FinishSheet session={session} onClose={closeSheet} />}
-      {openSheet === undefined && session.timers.length > 0 && <ExactAlarmOffer />}
+      {openSheet === undefined && hasRunningTimer(session, clock.getMoment().now) && (
+        <ExactAlarmOffer />
+      )}
     </ScreenLayout>
   );
 }

@@ -12,14 +12,12 @@ import { Sheet } from '../../components/Sheet';
 import { ThemedText } from '../../components/ThemedText';
 import { Touchable } from '../../components/Touchable';
 import { LEFTOVERS_DAYS, listFinishItems } from '../../domain/cooking/finish';
-import type { CookingSession } from '../../domain/cooking/session';
-import type { CookingTimer } from '../../domain/cooking/timer';
+import { hasRunningTimer, type CookingSession } from '../../domain/cooking/session';
 import type { FoodItem } from '../../domain/items/food-item';
 import { formatCount } from '../../domain/wording';
 import { finishCooking } from '../../store/cooking/finish';
 import { useAction, useAppContext } from '../../store/hooks';
 import { sizes, spacing } from '../../theme/metrics';
-import { useCountdown } from './use-countdown';
 
 interface ItemChecklistProps {
   items: FoodItem[];
@@ -50,24 +48,13 @@ function ItemChecklist({ items, checkedIds, onToggle }: ItemChecklistProps): Rea
   );
 }
 
-function RunningTimerWarning({ timer }: { timer: CookingTimer }): ReactNode {
-  if (useCountdown(timer).status !== 'running') return null;
-  return (
-    <Callout
-      tone="use_soon"
-      icon={Timer}
-      message={`Finishing stops the timer for step ${timer.stepIndex + 1}.`}
-    />
-  );
-}
-
 interface FinishSheetProps {
   session: CookingSession;
   onClose(): void;
 }
 
 export function FinishSheet({ session, onClose }: FinishSheetProps): ReactNode {
-  const { store } = useAppContext();
+  const { store, services } = useAppContext();
   // Read once: the rows must not change between the commit and the closing of the sheet.
   const [{ recipeItems, otherItems }] = useState(() =>
     listFinishItems(session, store.getState().activeItems, store.getState().today),
@@ -95,9 +82,9 @@ export function FinishSheet({ session, onClose }: FinishSheetProps): ReactNode {
         />
       }
     >
-      {session.timers.map((timer) => (
-        <RunningTimerWarning key={timer.stepIndex} timer={timer} />
-      ))}
+      {hasRunningTimer(session, services.clock.getMoment().now) && (
+        <Callout tone="use_soon" icon={Timer} message="Finishing stops the running timers." />
+      )}
       {recipeItems.length > 0 && (
         <ItemChecklist items={recipeItems} checkedIds={usedItemIds} onToggle={toggleItem} />
       )}

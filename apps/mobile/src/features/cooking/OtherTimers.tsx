@@ -6,7 +6,7 @@ import { Touchable } from '../../components/Touchable';
 import type { CookingSession } from '../../domain/cooking/session';
 import type { CookingTimer } from '../../domain/cooking/timer';
 import { findTimedSentence } from '../../domain/cooking/timer-text';
-import { useColors } from '../../theme/hooks';
+import { useColors, useIsStacked } from '../../theme/hooks';
 import { radius, sizes, spacing } from '../../theme/metrics';
 import { maxFontScales } from '../../theme/typography';
 import { TIMER_STATUS_STYLES } from './timer-styles';
@@ -56,12 +56,13 @@ interface OtherTimersProps {
 
 /** The timers of the other steps, on one line that stays in view while the step scrolls. */
 export function OtherTimers({ session, onSelectStep }: OtherTimersProps): ReactNode {
+  const isStacked = useIsStacked();
   const timers = session.timers.filter((timer) => timer.stepIndex !== session.stepIndex);
   const [firstTimer] = timers;
   if (!firstTimer) return null;
   return (
     <View style={[layoutStyles.column, styles.frame]}>
-      {timers.length === 1 ? (
+      {timers.length === 1 && !isStacked ? (
         <TimerButton
           timer={firstTimer}
           stepText={session.steps[firstTimer.stepIndex]?.text}

@@ -14,6 +14,7 @@ import {
 import { listStepIngredients } from '../../domain/cooking/step-ingredients';
 import { MOTION_DURATION_MS, spacing } from '../../theme/metrics';
 import { IngredientChips } from './IngredientChips';
+import { NextStepPreview } from './NextStepPreview';
 import { NotificationCallout } from './NotificationCallout';
 import { TimerCard } from './TimerCard';
 
@@ -75,15 +76,17 @@ export function StepPage({ session, onSelectStep }: StepPageProps): ReactNode {
         >
           <StepText text={text} />
           <IngredientChips ingredients={listStepIngredients(text, ingredients)} />
-          {timer && (
+          {timer ? (
             <>
               <TimerCard
                 timer={timer}
-                isStarted={findStartedTimer(session, stepIndex) !== undefined}
+                canReset={findStartedTimer(session, stepIndex) !== undefined}
                 isCompact={height < MIN_TALL_SCREEN_HEIGHT || text.length > MAX_SHORT_STEP_LENGTH}
               />
               <NotificationCallout />
             </>
+          ) : (
+            <NextStepPreview text={steps[stepIndex + 1]?.text} />
           )}
         </Animated.View>
       </GestureDetector>

@@ -93,18 +93,19 @@ function TimerRing({ countdown, status, layout }: TimerRingProps): ReactNode {
 
 interface TimerCardProps {
   timer: CookingTimer;
-  isStarted: boolean;
+  canReset: boolean;
   /** Puts the buttons beside a smaller ring. */
   isCompact: boolean;
 }
 
-export function TimerCard({ timer, isStarted, isCompact }: TimerCardProps): ReactNode {
+export function TimerCard({ timer, canReset, isCompact }: TimerCardProps): ReactNode {
   const styles = useStyles();
   const isStacked = useIsStacked();
   const countdown = useCountdown(timer);
   const control = useAction(controlTimer);
   const permission = usePermission(useServices().notifier);
-  const status = isStarted ? countdown.status : 'idle';
+  const status =
+    countdown.status === 'paused' && countdown.fraction === 1 ? 'idle' : countdown.status;
   const { command: mainCommand, label, ...mainButtonProps } = MAIN_BUTTONS[status];
   const isRow = isCompact && !isStacked;
 
@@ -139,7 +140,7 @@ export function TimerCard({ timer, isStarted, isCompact }: TimerCardProps): Reac
           <RoundButton
             label="Reset timer"
             icon={RotateCcw}
-            isDisabled={!isStarted}
+            isDisabled={!canReset}
             onPress={() => sendCommand('reset')}
           />
           {isMainButtonInline && mainButton}

@@ -112,6 +112,15 @@ describe('timers', () => {
     expect(listProps().filter((props) => !propsBefore.includes(props))).toEqual([]);
   });
 
+  it('adds a minute before the start', async () => {
+    await openCookingMode({ stepIndex: 1 });
+
+    await pressControl('Add 1 minute');
+    await pressControl('Start timer');
+
+    expect(screen.getByText('2:00')).toBeOnTheScreen();
+  });
+
   it('opens the step of a timer that is shown on another step', async () => {
     await openCookingMode({ timers: [createRunningTimer(1, 60), createRunningTimer(2, 360)] });
 

@@ -1,6 +1,6 @@
 import { Mutex } from 'async-mutex';
 import { findCookingSession } from '../../database/repositories/cooking';
-import type { CookingSession } from '../../domain/cooking/session';
+import { hasRunningTimer, type CookingSession } from '../../domain/cooking/session';
 import { findTimedSentence } from '../../domain/cooking/timer-text';
 import type { PendingNotification } from '../../services/notifier/notifier';
 import type { AppContext } from '../app-context';
@@ -48,7 +48,7 @@ export function watchTimerNotifications(context: AppContext): () => void {
   async function reportFailure(error: unknown): Promise<void> {
     console.error(error);
     const session = await context.database.read(findCookingSession).catch(() => undefined);
-    if (!session?.timers.some((timer) => timer.state === 'running')) return;
+    if (!session || !hasRunningTimer(session, context.services.clock.getMoment().now)) return;
     showNotice(context, {
       message: 'Your timer is running, but it may not ring. Keep an eye on it.',
       isError: true,
