@@ -1,21 +1,18 @@
-import * as z from 'zod';
 import type { Timestamp } from '../dates';
 
 export const SECOND_MS = 1000;
 const EXTENSION_MS = 60 * SECOND_MS;
 
-const timerFields = {
-  stepIndex: z.int().nonnegative(),
+interface TimerFields {
+  stepIndex: number;
   /** The step's duration plus the minutes that were added. */
-  durationMs: z.int().positive(),
-};
+  durationMs: number;
+}
 
-/** A timer that has been started. A running one whose deadline has passed is finished. */
-export const cookingTimerSchema = z.discriminatedUnion('state', [
-  z.object({ ...timerFields, state: z.literal('running'), deadline: z.number() }),
-  z.object({ ...timerFields, state: z.literal('paused'), remainingMs: z.number().positive() }),
-]);
-export type CookingTimer = z.infer<typeof cookingTimerSchema>;
+/** A running timer whose deadline has passed is finished. */
+export type CookingTimer =
+  | (TimerFields & { state: 'running'; deadline: Timestamp })
+  | (TimerFields & { state: 'paused'; remainingMs: number });
 
 export type TimerCommand = 'start' | 'pause' | 'reset' | 'add_minute';
 

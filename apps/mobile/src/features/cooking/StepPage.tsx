@@ -3,6 +3,7 @@ import { useEffect, type ReactNode } from 'react';
 import { AccessibilityInfo, ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { FadeIn } from 'react-native-reanimated';
+import { NotificationsOffCallout } from '../../components/NotificationsOffCallout';
 import { layoutStyles } from '../../components/ScreenLayout';
 import { ThemedText } from '../../components/ThemedText';
 import {
@@ -15,7 +16,6 @@ import { listStepIngredients } from '../../domain/cooking/step-ingredients';
 import { MOTION_DURATION_MS, spacing } from '../../theme/metrics';
 import { IngredientChips } from './IngredientChips';
 import { NextStepPreview } from './NextStepPreview';
-import { NotificationCallout } from './NotificationCallout';
 import { TimerCard } from './TimerCard';
 
 const SWIPE_ACTIVATION_DISTANCE = 20;
@@ -83,7 +83,7 @@ export function StepPage({ session, onSelectStep }: StepPageProps): ReactNode {
                 canReset={findStartedTimer(session, stepIndex) !== undefined}
                 isCompact={height < MIN_TALL_SCREEN_HEIGHT || text.length > MAX_SHORT_STEP_LENGTH}
               />
-              <NotificationCallout />
+              <NotificationsOffCallout message="The timer still counts down, but it can't ring until you turn them on." />
             </>
           ) : (
             <NextStepPreview text={steps[stepIndex + 1]?.text} />
