@@ -6,7 +6,8 @@ import { navigateBack } from '../../components/navigation';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { ScreenLayout } from '../../components/ScreenLayout';
 import { loadRecipeDetails, type RecipeDetails } from '../../store/recipes/load-recipe';
-import { useQuery, type Query } from '../../store/use-query';
+import type { Query } from '../../store/app-context';
+import { useQuery } from '../../store/use-query';
 import { RecipeView } from './RecipeView';
 
 export function RecipeScreen(): ReactNode {

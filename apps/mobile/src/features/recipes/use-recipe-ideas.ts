@@ -11,7 +11,8 @@ import {
   suggestRecipes,
   type SuggestionOptions,
 } from '../../store/recipes/suggest-recipes';
-import { useQuery, type Query } from '../../store/use-query';
+import type { Query } from '../../store/app-context';
+import { useQuery } from '../../store/use-query';
 
 /** The latest request. */
 interface Attempt {

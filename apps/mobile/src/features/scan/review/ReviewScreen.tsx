@@ -8,7 +8,8 @@ import { useAction, type ActionOutcome } from '../../../store/hooks';
 import { confirmScan } from '../../../store/scans/confirm-scan';
 import { loadScanReview } from '../../../store/scans/load-scan-review';
 import { removeScan } from '../../../store/scans/remove-scan';
-import { useQuery, type Query } from '../../../store/use-query';
+import type { Query } from '../../../store/app-context';
+import { useQuery } from '../../../store/use-query';
 import { ReviewEditor } from './ReviewEditor';
 
 function navigateHome(): void {
