@@ -98,10 +98,9 @@ export function IosWidget({ entry }: IosWidgetProps, environment: WidgetEnvironm
       >
         {content.detail}
       </Text>
-      <Text
+      {/* The extension applies a Text's modifiers twice, so the frame and padding go on a stack. */}
+      <HStack
         modifiers={[
-          font({ size: 12, weight: 'semibold' }),
-          foregroundStyle(palette.title),
           frame({ maxWidth: 1000, minHeight: 30 }),
           background(
             isTinted ? '#FFFFFF33' : palette.button,
@@ -110,8 +109,10 @@ export function IosWidget({ entry }: IosWidgetProps, environment: WidgetEnvironm
           padding({ top: 8 }),
         ]}
       >
-        {content.action}
-      </Text>
+        <Text modifiers={[font({ size: 12, weight: 'semibold' }), foregroundStyle(palette.title)]}>
+          {content.action}
+        </Text>
+      </HStack>
     </VStack>
   );
 }

@@ -38,7 +38,7 @@ export function AlertSettingsSection(): ReactNode {
           detail={alertsEnabled ? 'One a day at most' : 'Off. Timers are not affected.'}
           accessory={
             <Switch
-              aria-label="Spoilage alerts"
+              accessibilityLabel="Spoilage alerts"
               value={alertsEnabled}
               onValueChange={(isOn) => void saveChanges({ alertsEnabled: isOn })}
             />

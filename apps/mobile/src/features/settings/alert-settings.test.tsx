@@ -44,7 +44,7 @@ function selectTime(time) {
 it('cancels the alerts when they are switched off', async () => {
   const app = await openSettings();
 
-  fireEvent(screen.getByRole('switch', { name: 'Spoilage alerts' }), 'valueChange', false);
+  fireEvent(screen.getByLabelText('Spoilage alerts'), 'valueChange', false);
   await flushUpdates();
 
   expect(listAlertTimes(app)).toEqual([]);

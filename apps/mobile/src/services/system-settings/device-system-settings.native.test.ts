@@ -5,7 +5,7 @@ import { createSystemSettings } from './device-system-settings';
 jest.mock('expo-constants', () => ({ expoConfig: { android: { package: 'app.crisper' } } }));
 jest.mock('expo-linking', () => ({ openSettings: jest.fn() }));
 jest.mock('expo-intent-launcher', () => ({
-  ...jest.requireActual('expo-intent-launcher'),
+  ActivityAction: { REQUEST_SCHEDULE_EXACT_ALARM: 'exact-alarm-action' },
   startActivityAsync: jest.fn(),
 }));
 
@@ -23,7 +23,7 @@ it.each([
 it("opens the app's own page of Alarms & reminders", async () => {
   await createSystemSettings().openExactAlarmSettings();
 
-  expect(startActivityAsync).toHaveBeenCalledWith('android.settings.REQUEST_SCHEDULE_EXACT_ALARM', {
+  expect(startActivityAsync).toHaveBeenCalledWith('exact-alarm-action', {
     data: 'package:app.crisper',
   });
 });
