@@ -12,7 +12,7 @@ it('gets every record and crop back after export, delete, restore and a restart'
 
   await pressControl(page, /^Delete all data/);
   await pressControl(page, 'Delete everything');
-  await waitForText(page, 'No items yet — scan your fridge');
+  await waitForText(page, 'All your data has been deleted');
   await pressControl(page, 'Settings', 'tab');
   await uploadFile(page, /^Restore data/, exportedText);
   await pressControl(page, 'Replace my data');

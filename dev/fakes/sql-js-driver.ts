@@ -1,7 +1,7 @@
 import initSqlJs from 'sql.js';
 import type { DatabaseDriver, SqlValue } from '../../apps/mobile/src/database/driver';
 
-export interface SqlJsDriver extends DatabaseDriver {
+interface SqlJsDriver extends DatabaseDriver {
   /** Returns the database file. It reopens the connection, which resets the pragmas. */
   exportBytes(): Uint8Array;
 }

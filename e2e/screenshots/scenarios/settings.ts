@@ -72,7 +72,7 @@ export const captureData: Scenario = async (page, capture) => {
   await pressControl(page, /^Delete all data/);
   await capture('settings-delete');
   await pressControl(page, 'Delete everything');
-  await waitForText(page, 'No items yet');
+  await waitForText(page, 'All your data has been deleted');
   await capture('settings-deleted');
 };
 

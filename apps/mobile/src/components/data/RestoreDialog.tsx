@@ -16,19 +16,27 @@ import { ThemedText } from '../ThemedText';
 import { describeRefusal } from './refusal-messages';
 import type { RestoreFlow } from './use-restore-flow';
 
+function FileFacts({ title, detail }: { title: string; detail: string }): ReactNode {
+  return (
+    <View style={useStyles().facts}>
+      <ThemedText variant="secondaryStrong" isCentred>
+        {title}
+      </ThemedText>
+      <ThemedText variant="secondary" tone="neutral" isCentred>
+        {detail}
+      </ThemedText>
+    </View>
+  );
+}
+
 function FileSummary({ file: { exportedAt, records } }: { file: ExportFile }): ReactNode {
-  const styles = useStyles();
   const timeZone = useAppState((state) => state.timeZone);
   const itemCount = records.foodItems.filter((item) => item.status === 'active').length;
   return (
-    <View style={styles.summary}>
-      <ThemedText variant="secondaryStrong" isCentred>
-        Exported {formatDate(toLocalDate(exportedAt, timeZone), 'd MMMM yyyy')}
-      </ThemedText>
-      <ThemedText variant="secondary" tone="neutral" isCentred>
-        {formatCount(itemCount, 'item')} in stock · {formatCount(records.scans.length, 'scan')}
-      </ThemedText>
-    </View>
+    <FileFacts
+      title={`Exported ${formatDate(toLocalDate(exportedAt, timeZone), 'd MMMM yyyy')}`}
+      detail={`${formatCount(itemCount, 'item')} in stock · ${formatCount(records.scans.length, 'scan')}`}
+    />
   );
 }
 
@@ -76,7 +84,8 @@ export function RestoreDialog({ flow }: { flow: RestoreFlow }): ReactNode {
   if (!pickedFile) return null;
   if (pickedFile.ok) return <RestoreQuestion file={pickedFile.file} onClose={close} />;
 
-  const { title, message } = describeRefusal(pickedFile.refusal);
+  const { refusal } = pickedFile;
+  const { title, message } = describeRefusal(refusal);
   return (
     <ConfirmationDialog
       icon={FileX}
@@ -87,12 +96,14 @@ export function RestoreDialog({ flow }: { flow: RestoreFlow }): ReactNode {
       cancelLabel="Close"
       onConfirm={chooseFile}
       onCancel={close}
-    />
+    >
+      {'location' in refusal && <FileFacts title="Where in the file" detail={refusal.location} />}
+    </ConfirmationDialog>
   );
 }
 
 const useStyles = createStylesHook((colors) => ({
-  summary: {
+  facts: {
     padding: spacing.md,
     backgroundColor: colors.insetSurface,
     borderRadius: radius.control,

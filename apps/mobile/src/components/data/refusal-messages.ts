@@ -39,10 +39,10 @@ export function describeRefusal(refusal: Refusal): RefusalMessage {
     case 'invalid_json':
       return describeDamage('It was cut short, or changed after it was exported.');
     case 'invalid_value':
-      return describeDamage(`Something is missing or isn't valid (${refusal.location}).`);
+      return describeDamage("Something in it is missing or isn't valid.");
     case 'duplicate':
-      return describeDamage(`The same entry appears twice (${refusal.location}).`);
+      return describeDamage('The same entry appears twice.');
     case 'missing_reference':
-      return describeDamage(`An entry belongs to one that isn't there (${refusal.location}).`);
+      return describeDamage("An entry belongs to one that isn't there.");
   }
 }

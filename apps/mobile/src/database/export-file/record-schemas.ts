@@ -89,6 +89,7 @@ const itemObservationSchema = z.object({
 
 const recipeSchema = recipeSuggestionSchema.extend({
   id: idSchema,
+  title: nameSchema,
   usesItemIds: z.array(idSchema),
   saved: z.boolean(),
   createdAt: timestampSchema,
@@ -153,4 +154,3 @@ export const exportedRecordsSchema = z.object({
   purchases: z.array(purchaseSchema),
   fridgePersonalities: z.array(fridgePersonalitySchema).max(1),
 });
-export type ExportedRecords = z.infer<typeof exportedRecordsSchema>;

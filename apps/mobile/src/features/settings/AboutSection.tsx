@@ -21,13 +21,13 @@ export function AboutSection(): ReactNode {
         <MenuRow
           icon={ShieldCheck}
           title="Privacy"
-          detail="No account and no tracking"
+          detail="No account, no tracking"
           onPress={() => router.navigate('/privacy')}
         />
         <MenuRow
           icon={Heart}
           title="Credits"
-          detail="Food data, artwork and type"
+          detail="Food data and artwork"
           onPress={() => router.navigate('/credits')}
         />
       </CardList>

@@ -36,27 +36,27 @@ export function DataSection(): ReactNode {
         <MenuRow
           icon={RotateCcwClock}
           title="History"
-          detail={`Put back items from the last ${HISTORY_DAYS} days`}
+          detail={`The last ${HISTORY_DAYS} days of items`}
           onPress={() => router.navigate('/history')}
         />
         <MenuRow
           icon={Share}
           title="Export data"
-          detail={isExporting ? 'Preparing your file…' : 'Save a copy, or move to a new phone'}
+          detail={isExporting ? 'Preparing your file…' : 'Save a copy as a file'}
           onPress={isExporting ? undefined : startExport}
           accessory={spinner}
         />
         <MenuRow
           icon={ArchiveRestore}
           title="Restore data"
-          detail={restoreFlow.isReading ? 'Checking your file…' : 'Bring back an exported file'}
+          detail={restoreFlow.isReading ? 'Checking your file…' : 'From an exported file'}
           onPress={restoreFlow.isReading ? undefined : restoreFlow.chooseFile}
           accessory={spinner}
         />
         <MenuRow
           icon={Trash}
           title="Delete all data"
-          detail="Empty Crisper and start again"
+          detail="Erase it and start again"
           isDestructive
           onPress={() => setIsConfirmingDeletion(true)}
         />

@@ -20,7 +20,7 @@ export function DeleteDataDialog({ onClose }: { onClose(): void }): ReactNode {
       tone="use_today"
       title="Delete all data?"
       paragraphs={[
-        "Your items, photos, recipes, grocery list, progress and settings will be erased from this phone. This can't be undone.",
+        "Your items, scans, recipes, grocery list, progress and settings will be erased from this phone. This can't be undone.",
         'Only copies saved elsewhere remain, such as a file you exported or a phone backup.',
       ]}
       confirmLabel="Delete everything"

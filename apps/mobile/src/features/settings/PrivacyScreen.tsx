@@ -44,7 +44,7 @@ const TOPICS: Topic[] = [
     title: 'What the server keeps',
     paragraphs: [
       'Nothing about you. An AI model that we run ourselves answers each request, and your photos and food names are never saved.',
-      'Your internet address is used, in memory only, to limit how many requests one phone can make. The log records when a request came and whether it worked, but not who sent it or what was in it.',
+      'Your internet address is used, in memory only, to limit how many requests come from it. The log records when a request came and whether it worked, but not who sent it or what was in it.',
     ],
   },
   {

@@ -4,6 +4,7 @@ import { createProfile } from '../../../../../dev/fixtures/records';
 import { TEST_DATE } from '../../../../../dev/fixtures/time';
 import { injectFailure } from '../../../../../dev/testing/inject-failure';
 import {
+  advanceTime,
   allowErrorLogs,
   enterText,
   flushUpdates,
@@ -12,6 +13,7 @@ import {
   renderApp,
 } from '../../../../../dev/testing/render-app';
 import { createStockedContext, exportText } from '../../../../../dev/testing/user-data';
+import { DESTRUCTIVE_DELAY_MS } from '../../components/ConfirmationDialog';
 import { getWidgetContent } from '../../domain/widget/widget-content';
 
 function renderSettings(profileOverrides = {}) {
@@ -131,13 +133,18 @@ it('shows the "Coming later" note without a control', async () => {
 });
 
 describe('Delete all data', () => {
+  async function deleteAllData(app) {
+    await pressControl(/^Delete all data/);
+    await advanceTime(app, DESTRUCTIVE_DELAY_MS);
+    await pressControl('Delete everything');
+  }
+
   it('acceptance check 12: Home is empty, alerts are cancelled and the widget is reset', async () => {
     const app = await renderStockedSettings(['Kale', 'Milk']);
     const { notifier, widgetUpdater } = app.services;
     expect(notifier.pending).toHaveLength(1);
 
-    await pressControl(/^Delete all data/);
-    await pressControl('Delete everything');
+    await deleteAllData(app);
 
     expect(app.getUrl()).toBe('/');
     expect(screen.getByText('No items yet — scan your fridge')).toBeOnTheScreen();
@@ -146,12 +153,20 @@ describe('Delete all data', () => {
   });
 
   it('offers the setup questions again', async () => {
-    await renderStockedSettings(['Kale']);
+    const app = await renderStockedSettings(['Kale']);
+
+    await deleteAllData(app);
+
+    expect(screen.getByText('Make Crisper yours again')).toBeOnTheScreen();
+  });
+
+  it('deletes nothing when the second tap of a double tap lands on the dialog', async () => {
+    const app = await renderStockedSettings(['Kale']);
 
     await pressControl(/^Delete all data/);
     await pressControl('Delete everything');
 
-    expect(screen.getByText('Make Crisper yours again')).toBeOnTheScreen();
+    expect(getItemNames(app)).toEqual(['Kale']);
   });
 
   it('deletes nothing when the user declines', async () => {
@@ -220,6 +235,16 @@ describe('Restore', () => {
     await pressControl(/^Restore data/);
 
     expect(screen.getByText('This file is from a newer Crisper')).toBeOnTheScreen();
+  });
+
+  it('says where a file is damaged', async () => {
+    const app = await renderWithExportToPick();
+    const { fileTransfer } = app.services;
+    fileTransfer.textToPick = fileTransfer.textToPick.replace('"18:00"', '"6pm"');
+
+    await pressControl(/^Restore data/);
+
+    expect(screen.getByText('records.profiles[0].alertTime')).toBeOnTheScreen();
   });
 
   it('says when the phone is out of storage', async () => {

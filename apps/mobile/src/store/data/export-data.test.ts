@@ -3,9 +3,51 @@ import { createFoodItem } from '../../../../../dev/fixtures/records';
 import { createScan } from '../../../../../dev/fixtures/scans';
 import { DAY_MS, TEST_TIME } from '../../../../../dev/fixtures/time';
 import { createTestContext } from '../../../../../dev/testing/create-test-context';
-import { createStockedContext, exportFile, exportText } from '../../../../../dev/testing/user-data';
+import {
+  createStockedContext,
+  exportFile,
+  exportText,
+  loadUserData,
+} from '../../../../../dev/testing/user-data';
 import { MAX_EXPORT_BYTE_COUNT } from '../../database/export-file/export-file';
+import { startCooking } from '../cooking/session';
+import { finishCooking } from '../cooking/finish';
+import { addGroceryEntries } from '../grocery/add-entries';
+import { checkEntry } from '../grocery/entries';
+import { suggestQuickRecipes } from '../recipes/suggest-recipes';
+import { analyseScan } from '../scans/analyse-scan';
+import { confirmScan } from '../scans/confirm-scan';
+import { addScanPhoto } from '../scans/scan-photos';
 import { exportData } from './export-data';
+
+/** Scans until the personality unlocks, then cooks and shops. */
+async function simulateHousehold(context) {
+  for (let index = 0; index < 15; index += 1) {
+    const id = context.services.createId();
+    await addScanPhoto(context, { id, storageArea: 'fridge' }, 'file:///cache/photo.jpg');
+    await analyseScan(context, id);
+    await confirmScan(context, id);
+  }
+  await suggestQuickRecipes(context);
+  await addGroceryEntries(context, [{ name: 'Bread', quantity: '2' }]);
+  const { recipes, groceryEntries } = await loadUserData(context);
+  await checkEntry(context, groceryEntries[0].id);
+  await startCooking(context, recipes[0], 2);
+  const [session] = (await loadUserData(context)).cookingSessions;
+  await finishCooking(context, session.id, {
+    usedItemIds: session.usesItemIds,
+    hasLeftovers: true,
+  });
+}
+
+it("writes a valid file from the rows that the app's own actions leave in every table", async () => {
+  const context = await createTestContext();
+  await simulateHousehold(context);
+
+  const { records } = await exportFile(context);
+
+  expect(Object.keys(records).filter((tableName) => records[tableName].length === 0)).toEqual([]);
+});
 
 it("names the file after today's date", async () => {
   const context = await createTestContext();
