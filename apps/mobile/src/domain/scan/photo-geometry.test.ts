@@ -37,7 +37,7 @@ describe('getCropRectangle', () => {
   });
 
   it('enlarges the crop of a tiny box', () => {
-    expect(getCropRectangle({ ...BOX, width: 0.001, height: 0.001 }, PHOTO).width).toBe(200);
+    expect(getCropRectangle({ ...BOX, width: 0.001, height: 0.001 }, PHOTO).width).toBe(150);
   });
 
   it('stays within the photo, in whole pixels, for any box', () => {

@@ -17,8 +17,8 @@ interface PhotoLocation {
 
 /** The margin around a food, as a factor on the longer side of its box. */
 const CROP_PADDING_FACTOR = 1.12;
-/** A smaller crop would be a blur in the header of Item Detail. */
-const MIN_CROP_EDGE_PIXELS = 200;
+/** A fraction of the photo's long edge. A smaller crop would be a blur in Item Detail's header. */
+const MIN_CROP_EDGE_FRACTION = 0.15;
 /** A tall carton or a long cucumber is cut off at its ends before its neighbours fill the crop. */
 const MAX_CROP_TO_SHORT_SIDE_RATIO = 2;
 
@@ -65,8 +65,7 @@ export function getCropRectangle(box: BoundingBox, photo: Size): PixelRectangle 
     Math.max(...boxSides) * CROP_PADDING_FACTOR,
     Math.min(...boxSides) * MAX_CROP_TO_SHORT_SIDE_RATIO,
   );
-  const edge = Math.round(
-    Math.min(Math.max(preferredEdge, MIN_CROP_EDGE_PIXELS), photo.width, photo.height),
-  );
+  const minEdge = Math.ceil(Math.max(photo.width, photo.height) * MIN_CROP_EDGE_FRACTION);
+  const edge = Math.round(Math.min(Math.max(preferredEdge, minEdge), photo.width, photo.height));
   return centreWindowOnBox(box, photo, { width: edge, height: edge });
 }

@@ -48,10 +48,10 @@ it('keeps the crop of a box in the corner within the photo', async () => {
   await createExpoImageEditor().cropPhoto('file:///photo.jpg', box);
 
   expect(context.crop).toHaveBeenCalledWith({
-    originX: 1080,
-    originY: 760,
-    width: 200,
-    height: 200,
+    originX: 1088,
+    originY: 768,
+    width: 192,
+    height: 192,
   });
 });
 

@@ -10,9 +10,9 @@ import { radius, sizes, spacing } from '../../../theme/metrics';
 import { maxFontScales } from '../../../theme/typography';
 import { sortLargestFirst, type PhotoMark } from './marked-photos';
 
-/** On a more crowded photo, or a narrower box, only the selected mark shows its name. */
+/** On a more crowded photo, or a smaller box, only the selected mark shows its name. */
 const MAX_LABELLED_MARK_COUNT = 16;
-const MIN_LABELLED_WIDTH = 40;
+const MIN_LABELLED_EDGE = 44;
 /** Room for a short name, even on a box that is narrower. */
 const MIN_LABEL_SPACE = 64;
 const MAX_SELECTED_LABEL_WIDTH = 160;
@@ -37,25 +37,30 @@ function scaleBox(box: BoundingBox, size: Size): Size & { left: number; top: num
   };
 }
 
-function MarkLabel({
-  mark,
-  size,
-  isSelected,
-}: {
+function hasRoomForLabel(box: BoundingBox, size: Size): boolean {
+  const { width, height } = scaleBox(box, size);
+  return Math.min(width, height) >= MIN_LABELLED_EDGE;
+}
+
+interface MarkLabelProps {
   mark: PhotoMark;
   size: Size;
   isSelected: boolean;
-}): ReactNode {
+}
+
+function MarkLabel({ mark, size, isSelected }: MarkLabelProps): ReactNode {
   const { left, top, width, height } = scaleBox(mark.box, size);
   // A selected label may be wider than its box, and grows towards the middle of the photo.
   const growsLeftwards = isSelected && left + MAX_SELECTED_LABEL_WIDTH > size.width;
+  // Inside a small box, the label would hide the food.
+  const isAboveBox = !hasRoomForLabel(mark.box, size) && top >= MIN_LABELLED_EDGE;
   return (
     <View
       aria-hidden
       style={[
         styles.label,
         isSelected && styles.selectedLabel,
-        { bottom: size.height - top - height },
+        { bottom: size.height - top - (isAboveBox ? 0 : height) },
         {
           maxWidth: isSelected
             ? MAX_SELECTED_LABEL_WIDTH
@@ -79,9 +84,9 @@ function MarkLabel({
 
 /** The boxes and names that lie on a photo. */
 export function PhotoMarks({ marks, size, selectedId, onSelect }: PhotoMarksProps): ReactNode {
-  const hasRoomForLabels = !useIsStacked() && marks.length <= MAX_LABELLED_MARK_COUNT;
+  const showsAllLabels = !useIsStacked() && marks.length <= MAX_LABELLED_MARK_COUNT;
   const isLabelled = ({ id, box }: PhotoMark): boolean =>
-    id === selectedId || (hasRoomForLabels && box.width * size.width >= MIN_LABELLED_WIDTH);
+    id === selectedId || (showsAllLabels && hasRoomForLabel(box, size));
 
   return (
     <>

@@ -25,7 +25,7 @@ import { ReviewList, type ReviewListHandle } from './ReviewList';
 const MIN_HEIGHT_FOR_FIXED_PHOTO = 700;
 
 const DISCLAIMER =
-  "These are AI estimates. They don't replace your own judgment about food safety.";
+  "These are AI estimates. They don't replace your own judgement about food safety.";
 
 interface ReviewEditorProps {
   review: ScanReview;
