@@ -66,6 +66,9 @@ export const captureHomePrompts: Scenario = async (page, capture) => {
     ],
   });
   await capture('home-unconfirmed-scans');
+  await pressControl(page, 'Add by hand');
+  await capture('home-add-item');
+  await pressControl(page, 'Close');
   await navigateTo(page, '/history');
   await capture('history-empty');
   await navigateTo(page, '/item/unknown');

@@ -3,8 +3,10 @@ import { AccessibilityInfo, StyleSheet } from 'react-native';
 import { Snackbar } from 'react-native-paper';
 import { useAction, useAppContext, useAppState } from '../store/hooks';
 import { dismissNotice, undoNotice } from '../store/notices';
+import { useColors } from '../theme/hooks';
 import { radius, spacing } from '../theme/metrics';
-import { typography } from '../theme/typography';
+import { maxFontScales, typography } from '../theme/typography';
+import { ThemedText } from './ThemedText';
 
 const BRIEF_DURATION_MS = 4000;
 const LONG_DURATION_MS = 8000;
@@ -12,6 +14,7 @@ const LONG_DURATION_MS = 8000;
 /** Shows the store's notice. `ScreenLayout` renders it on the focused screen. */
 export function NoticeBar(): ReactNode {
   const context = useAppContext();
+  const colors = useColors();
   const notice = useAppState((state) => state.notice);
   const undo = useAction(undoNotice);
 
@@ -26,12 +29,12 @@ export function NoticeBar(): ReactNode {
       visible
       duration={notice.undo || notice.isError ? LONG_DURATION_MS : BRIEF_DURATION_MS}
       onDismiss={() => dismissNotice(context)}
-      action={notice.undo && { label: 'Undo', labelStyle: styles.undoLabel, onPress: () => undo() }}
+      action={notice.undo && { label: 'Undo', maxFontSizeMultiplier: maxFontScales.fixedFrame, labelStyle: styles.undoLabel, onPress: () => undo() }}
       accessibilityLiveRegion="none"
       wrapperStyle={styles.wrapper}
       style={styles.bar}
     >
-      {notice.message}
+      <ThemedText variant="secondary" maxFontSizeMultiplier={maxFontScales.title} style={{ color: colors.onInverseSurface }}>{notice.message}</ThemedText>
     </Snackbar>
   );
 }

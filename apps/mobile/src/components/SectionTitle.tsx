@@ -41,6 +41,7 @@ export function SectionTitle({
 const styles = StyleSheet.create({
   row: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
     gap: spacing.sm,
     paddingTop: spacing.sm,

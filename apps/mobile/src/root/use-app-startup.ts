@@ -5,6 +5,7 @@ import type { Services } from '../services/services';
 import { startDeviceSync } from '../store/alerts/device-sync';
 import type { AppContext } from '../store/app-context';
 import { refreshState } from '../store/commit';
+import { watchTimerNotifications } from '../store/cooking/timer-notifications';
 import { createAppContext } from '../store/create-app-context';
 import { watchDayChanges } from '../store/day-change';
 
@@ -15,6 +16,7 @@ interface StartupOutcome {
 
 function startSubscribers(context: AppContext): () => void {
   const stopWatchingDays = watchDayChanges(context);
+  const stopWatchingTimers = watchTimerNotifications(context);
   const deviceSync = startDeviceSync(context);
   const foregroundSubscription = AppState.addEventListener('change', (status) => {
     if (status !== 'active') return;
@@ -23,6 +25,7 @@ function startSubscribers(context: AppContext): () => void {
   });
   return () => {
     stopWatchingDays();
+    stopWatchingTimers();
     deviceSync.stop();
     foregroundSubscription.remove();
   };

@@ -2,7 +2,7 @@ import { describe, expect, it } from 'vitest';
 import { createFoodItem } from '../../../../dev/fixtures/records';
 import { createTestContext } from '../../../../dev/testing/create-test-context';
 import { findItem } from '../database/repositories/items';
-import { freezeItem, renameItem, resolveItems, setDaysLeft, thawItem } from './items';
+import { addItem, freezeItem, renameItem, resolveItems, setDaysLeft, thawItem } from './items';
 import { undoNotice } from './notices';
 
 async function createContextWithItem(overrides) {
@@ -11,6 +11,24 @@ async function createContextWithItem(overrides) {
   const loadItem = () => context.database.read((connection) => findItem(connection, item.id));
   return { context, item, loadItem };
 }
+
+describe('addItem', () => {
+  it("takes the catalog's days when none are given", async () => {
+    const context = await createTestContext();
+
+    await addItem(context, 'id', 'Chicken', null);
+
+    expect(context.store.getState().activeItems).toMatchObject([{ category: 'meat', estimatedExpiry: '2027-01-12', freshnessScore: null }]);
+  });
+
+  it('adds one item on a double tap', async () => {
+    const context = await createTestContext();
+
+    await Promise.all([addItem(context, 'id', 'Jam', 30), addItem(context, 'id', 'Jam', 30)]);
+
+    expect(context.store.getState().activeItems).toHaveLength(1);
+  });
+});
 
 describe('resolveItems', () => {
   it.each(['used', 'discarded', 'deleted'])('restores a %s item on Undo', async (status) => {

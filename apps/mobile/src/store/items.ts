@@ -1,11 +1,13 @@
-import { normalizeFoodName, resolveFoodCategory } from '@crisper/shared';
+import { getDefaultDays, normalizeFoodName, resolveFoodCategory } from '@crisper/shared';
 import {
   findItem,
+  insertItem,
   reactivateItems,
   resolveActiveItems,
   updateItem,
 } from '../database/repositories/items';
 import { addCalendarDays } from '../domain/dates';
+import { createItem } from '../domain/items/create-item';
 import type { FoodItem, ResolvedStatus } from '../domain/items/food-item';
 import { canFreeze, getFreezeChanges } from '../domain/items/freezer';
 import { capitalize, formatCount } from '../domain/wording';
@@ -18,6 +20,15 @@ const RESOLUTION_PHRASES: Record<ResolvedStatus, string> = {
   discarded: 'marked as discarded',
   deleted: 'deleted',
 };
+
+/** Null `days` takes the food's usual duration. A second call with the same `id` adds nothing. */
+export async function addItem(context: AppContext, id: string, name: string, days: number | null): Promise<void> {
+  const category = resolveFoodCategory(name);
+  const initialDaysLeft = days ?? getDefaultDays(name, category);
+  const fields = { id, name, category, initialDaysLeft, userEdited: days !== null };
+  await commit(context, (connection, { now, today }) => insertItem(connection, createItem(fields, now, today)));
+  showNotice(context, { message: `${capitalize(name)} added, with ${formatCount(initialDaysLeft, 'day')} left` });
+}
 
 /** Marks items as used, discarded or deleted, and offers Undo. */
 export async function resolveItems(
@@ -84,9 +95,9 @@ export async function freezeItem(context: AppContext, itemId: string): Promise<v
 }
 
 export function thawItem(context: AppContext, itemId: string, daysLeft: number): Promise<void> {
-  return commit(context, (connection, { today }) =>
-    updateItem(connection, itemId, {
-      frozenAt: null,
+  return commit(context, (connection, { now, today }) => updateItem(connection, itemId, { frozenAt: null,
+// The scans taken while it was frozen must not count as having missed it.
+lastSeenAt: now,
       estimatedExpiry: addCalendarDays(today, daysLeft),
       userEdited: true,
     }),

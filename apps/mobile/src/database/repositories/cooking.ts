@@ -1,6 +1,5 @@
 import { eq } from 'drizzle-orm/sql';
 import type { CookingSession } from '../../domain/cooking/session';
-import type { FoodItem } from '../../domain/items/food-item';
 import type { Connection } from '../database';
 import { cookingSessions, foodItems } from '../schema';
 
@@ -29,9 +28,7 @@ export async function deleteCookingSession(
   return session;
 }
 
-export async function insertLeftovers(connection: Connection, item: FoodItem): Promise<void> {
-  await connection.insert(foodItems).values(item);
-}
+
 
 /** Removes the row itself, so that an undone Finish leaves nothing in History. */
 export async function deleteLeftovers(connection: Connection, itemId: string): Promise<void> {

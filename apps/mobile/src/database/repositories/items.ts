@@ -30,6 +30,10 @@ export function listItemsResolvedSince(
     .orderBy(desc(foodItems.resolvedAt));
 }
 
+export async function insertItem(connection: Connection, item: FoodItem): Promise<void> {
+ await connection.insert(foodItems).values(item).onConflictDoNothing();
+}
+
 export async function updateItem(
   connection: Connection,
   itemId: string,

@@ -1,5 +1,6 @@
 import { MAX_FOOD_NAME_LENGTH, normalizeFoodName } from '@crisper/shared';
-import { addCalendarDays, type LocalDate, type Moment } from '../dates';
+import type { LocalDate, Moment } from '../dates';
+import { createItem } from '../items/create-item';
 import { sortByUrgency } from '../items/expiry';
 import { isFrozen, type FoodItem } from '../items/food-item';
 import type { CookingSession } from './session';
@@ -47,25 +48,5 @@ function createLeftoversName(title: string): string {
 
 export function createLeftoversItem(id: string, title: string, { now, today }: Moment): FoodItem {
   const name = createLeftoversName(title);
-  return {
-    id,
-    name,
-    normalizedName: normalizeFoodName(name),
-    category: 'leftovers',
-    storageArea: 'fridge',
-    freshnessScore: null,
-    initialDaysLeft: LEFTOVERS_DAYS,
-    estimatedExpiry: addCalendarDays(today, LEFTOVERS_DAYS),
-    reason: 'Cooked at home',
-    status: 'active',
-    firstSeenAt: now,
-    lastSeenAt: now,
-    lastSeenScanId: null,
-    photoCropPath: null,
-    userEdited: false,
-    resolvedAt: null,
-    usedInCookingMode: false,
-    frozenAt: null,
-    alertedExpiry: null,
-  };
+  return createItem({ id, name, category: 'leftovers', initialDaysLeft: LEFTOVERS_DAYS, reason: 'Cooked at home' }, now, today);
 }

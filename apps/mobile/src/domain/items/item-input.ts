@@ -18,3 +18,12 @@ export const daysInputSchema = z
   .regex(/^\d+$/, DAYS_ERROR)
   .transform(Number)
   .pipe(z.number().max(MAX_EDITED_DAYS, DAYS_ERROR));
+
+/** Empty days become null, which stands for the estimate. */
+export const itemFormSchema = z.object({
+  name: nameInputSchema,
+  days: z
+    .string()
+    .transform((text) => text.trim() || null)
+    .pipe(daysInputSchema.nullable()),
+});

@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import CookingPot from 'lucide-react-native/icons/cooking-pot';
 import X from 'lucide-react-native/icons/x';
-import { useEffect, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { RoundButton } from '../../components/RoundButton';
 import { Tag } from '../../components/Tag';
@@ -10,8 +10,7 @@ import { Touchable } from '../../components/Touchable';
 import { findNextTimer, formatStepPosition } from '../../domain/cooking/session';
 import type { CookingTimer } from '../../domain/cooking/timer';
 import { loadCookingSession, stopCooking } from '../../store/cooking/session';
-import { watchTimerNotifications } from '../../store/cooking/timer-notifications';
-import { useAction, useAppContext } from '../../store/hooks';
+import { useAction } from '../../store/hooks';
 import { useQuery } from '../../store/use-query';
 import { createStylesHook, useColors, useIsStacked } from '../../theme/hooks';
 import { sizes, spacing } from '../../theme/metrics';
@@ -23,16 +22,13 @@ function CountdownTag({ timer }: { timer: CookingTimer }): ReactNode {
   return <Tag label={text} {...TIMER_STATUS_STYLES[status]} />;
 }
 
-/** Leads back to the recipe being cooked. It stays mounted behind every screen after onboarding. */
+/** Leads back to the recipe being cooked. */
 export function CookingBar(): ReactNode {
   const styles = useStyles();
   const colors = useColors();
   const isStacked = useIsStacked();
-  const context = useAppContext();
   const session = useQuery(loadCookingSession);
   const stop = useAction(stopCooking);
-
-  useEffect(() => watchTimerNotifications(context), [context]);
 
   if (!session) return null;
   const timer = findNextTimer(session);

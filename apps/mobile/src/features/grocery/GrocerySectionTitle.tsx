@@ -1,13 +1,10 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
 import { ActionButton } from '../../components/ActionButton';
 import { SectionTitle } from '../../components/SectionTitle';
 import type { GroceryList } from '../../domain/grocery/grocery-list';
 import { addGroceryEntries } from '../../store/grocery/add-entries';
 import { clearBought } from '../../store/grocery/entries';
 import { useAction } from '../../store/hooks';
-import { useIsStacked } from '../../theme/hooks';
-import { spacing } from '../../theme/metrics';
 import type { SectionName } from './grocery-rows';
 import { useDeferredAction } from './use-deferred-action';
 
@@ -23,40 +20,19 @@ interface GrocerySectionTitleProps {
 }
 
 export function GrocerySectionTitle({ section, list }: GrocerySectionTitleProps): ReactNode {
-  const isStacked = useIsStacked();
   const accept = useAction(addGroceryEntries);
   const clear = useAction(clearBought);
   const { isPending, deferAction } = useDeferredAction(section);
   const rowCount = list[section].length;
-  const addAllButton = section === 'suggested' && rowCount > 1 && (
-    <ActionButton
-      label="Add all"
-      accessibilityLabel="Add all suggestions"
-      variant={isStacked ? 'tonal' : 'text'}
-      isSmall
-      isDisabled={isPending}
-      onPress={() => deferAction(() => accept(list.suggested))}
-    />
-  );
 
   return (
-    <View style={styles.container}>
-      <SectionTitle title={SECTION_TITLES[section]} count={rowCount || undefined}>
-        {section === 'bought' ? (
-          <ActionButton
-            label="Clear"
-            accessibilityLabel="Clear bought items"
-            variant="text"
-            isSmall
-            onPress={() => clear(list.bought)}
-          />
-        ) : (
-          !isStacked && addAllButton
-        )}
-      </SectionTitle>
-      {isStacked && addAllButton}
-    </View>
+    <SectionTitle title={SECTION_TITLES[section]} count={rowCount || undefined}>
+      {section === 'suggested' && rowCount > 1 && (
+        <ActionButton label="Add all" accessibilityLabel="Add all suggestions" variant="text" isSmall isDisabled={isPending} onPress={() => deferAction(() => accept(list.suggested))} />
+      )}
+      {section === 'bought' && (
+        <ActionButton label="Clear" accessibilityLabel="Clear bought items" variant="text" isSmall onPress={() => clear(list.bought)} />
+      )}
+    </SectionTitle>
   );
 }
-
-const styles = StyleSheet.create({ container: { gap: spacing.sm } });

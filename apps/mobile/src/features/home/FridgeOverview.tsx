@@ -14,7 +14,7 @@ import { formatCount, formatPastDate } from '../../domain/wording';
 import type { HomeSummary } from '../../store/home-summary';
 import { useAppState } from '../../store/hooks';
 import { useIsNarrow, useIsStacked } from '../../theme/hooks';
-import { HistoryLink } from './HistoryLink';
+import { FridgeLinks } from './FridgeLinks';
 import { createHomeRows, groupItems } from '../../domain/items/home-rows';
 import { HomePrompts } from './HomePrompts';
 import { ItemList } from './ItemList';
@@ -77,7 +77,7 @@ export function FridgeOverview({ summary }: { summary: HomeSummary | undefined }
           message="If it was used or discarded, you'll find it in History."
           expression="thinking"
         >
-          <HistoryLink />
+          <FridgeLinks />
         </EmptyState>
       );
     }
@@ -90,7 +90,7 @@ export function FridgeOverview({ summary }: { summary: HomeSummary | undefined }
         />
       );
     }
-    return <HistoryLink />;
+    return <FridgeLinks />;
   }
 
   return (

@@ -6,7 +6,7 @@ import { loadHomeSummary } from '../../store/home-summary';
 import { useAppState } from '../../store/hooks';
 import { useQuery } from '../../store/use-query';
 import { FridgeOverview } from './FridgeOverview';
-import { HistoryLink } from './HistoryLink';
+import { FridgeLinks } from './FridgeLinks';
 import { HomePrompts } from './HomePrompts';
 import { ScanButton } from './ScanButton';
 import { StreakButton } from './StreakButton';
@@ -33,7 +33,7 @@ export function HomeScreen(): ReactNode {
         illustrations={['broccoli', 'tomato', 'cheese-wedge', 'glass-of-milk']}
       >
         <ScanButton />
-        {hasScanned && <HistoryLink />}
+        <FridgeLinks />
       </EmptyState>
     </ScreenLayout>
   );

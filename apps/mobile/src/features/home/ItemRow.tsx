@@ -1,17 +1,19 @@
 import { router } from 'expo-router';
+import Check from 'lucide-react-native/icons/check';
+import Trash from 'lucide-react-native/icons/trash';
 import { memo, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { CardSegment } from '../../components/Card';
 import { Checkmark } from '../../components/Checkmark';
 import { describeFood, FoodSummary } from '../../components/food/FoodSummary';
 import { playLightHaptic } from '../../components/haptics';
+import { SwipeableRow } from '../../components/SwipeableRow';
 import { Touchable } from '../../components/Touchable';
 import type { ItemGroup } from '../../domain/items/expiry';
 import type { FoodItem } from '../../domain/items/food-item';
 import { useAction } from '../../store/hooks';
 import { resolveItems } from '../../store/items';
 import { spacing } from '../../theme/metrics';
-import { SwipeToResolve } from './SwipeToResolve';
 
 const SWIPE_EQUIVALENTS = [
   { name: 'used', label: 'Mark used' },
@@ -49,7 +51,7 @@ export const ItemRow = memo(function ItemRow({
 
   return (
     <CardSegment isFirst={isFirst} isLast={isLast}>
-      <SwipeToResolve isEnabled={!isSelecting} onResolve={markItem}>
+      <SwipeableRow isEnabled={!isSelecting} startAction={{ label: 'Used', icon: Check, tone: 'fresh', onSwipe: () => markItem('used') }} endAction={{ label: 'Discarded', icon: Trash, tone: 'use_today', onSwipe: () => markItem('discarded') }}>
         <Touchable
           label={describeFood(summary)}
           role={isSelecting ? 'checkbox' : 'button'}
@@ -65,7 +67,7 @@ export const ItemRow = memo(function ItemRow({
           {isSelecting && <Checkmark isChecked={isSelected} isRound />}
           <FoodSummary {...summary} />
         </Touchable>
-      </SwipeToResolve>
+      </SwipeableRow>
     </CardSegment>
   );
 });

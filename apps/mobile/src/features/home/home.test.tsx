@@ -84,6 +84,17 @@ describe('the list', () => {
     expect(listItemNames()).toEqual(['Tomatoes']);
   });
 
+  it('shows an item that was added by hand', async () => {
+    await renderApp();
+
+    await pressControl('Add by hand');
+    await enterText('Name', 'Pesto');
+    await pressControl('7 days', 'radio');
+    await pressControl('Add item');
+
+    expect(screen.getByRole('button', { name: 'Pesto, 7 days left' })).toBeOnTheScreen();
+  });
+
   it('shows the matches of a search', async () => {
     await renderFridge();
 

@@ -36,7 +36,7 @@ function QuickIdeasButton({ onShowQuickIdeas }: QuickIdeasProps): ReactNode {
       variant="outlined"
       label="Show quick ideas"
       onPress={onShowQuickIdeas}
-      style={useStyles().button}
+      
     />
   );
 }
@@ -117,6 +117,5 @@ const useStyles = createStylesHook((colors) => ({
     borderRadius: radius.control,
     backgroundColor: colors.tones.primary.container,
   },
-  button: { maxWidth: '100%' },
   pendingContent: { flex: 1, alignItems: 'flex-start', gap: spacing.sm },
 }));

@@ -1,10 +1,9 @@
 import {
   deleteCookingSession,
   deleteLeftovers,
-  insertLeftovers,
   saveCookingSession,
 } from '../../database/repositories/cooking';
-import { reactivateItems, resolveActiveItems } from '../../database/repositories/items';
+import { insertItem, reactivateItems, resolveActiveItems } from '../../database/repositories/items';
 import { createLeftoversItem } from '../../domain/cooking/finish';
 import { formatCount } from '../../domain/wording';
 import type { AppContext } from '../app-context';
@@ -41,7 +40,7 @@ export async function finishCooking(
       usedInCookingMode: true,
     });
     if (hasLeftovers) {
-      await insertLeftovers(connection, createLeftoversItem(leftoversId, session.title, moment));
+      await insertItem(connection, createLeftoversItem(leftoversId, session.title, moment));
     }
     return { session, resolvedIds: usedItems.map((item) => item.id) };
   });

@@ -45,6 +45,7 @@ export const BAKERY = defineFoods('other', 'bakery', [
   ['bagels', 'bagel', UNKNOWN, 90],
   ['baguette', 'baguette-bread', UNKNOWN, UNKNOWN],
   ['bread', 'bread', 21, 150, 'sliced bread', 'loaf of bread'],
+  ['sourdough', 'bread', 21, 150, 'sourdough bread'],
   ['bread rolls', 'bread', 21, 150, 'buns'],
   ['cake', 'shortcake', 10, 180],
   ['cheesecake', 'shortcake', 7, 180],
