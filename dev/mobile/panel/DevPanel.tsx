@@ -64,7 +64,7 @@ export function DevPanel({ controls, services, onClose }: DevPanelProps): ReactN
         ))}
       </ChipRow>
       <ActionButton
-        label="Load demo data"
+        label="Replace all data with demo data"
         variant="tonal"
         onPress={async () => {
           if ((await loadDemoData()).ok) onClose();

@@ -29,12 +29,25 @@ export function NoticeBar(): ReactNode {
       visible
       duration={notice.undo || notice.isError ? LONG_DURATION_MS : BRIEF_DURATION_MS}
       onDismiss={() => dismissNotice(context)}
-      action={notice.undo && { label: 'Undo', maxFontSizeMultiplier: maxFontScales.fixedFrame, labelStyle: styles.undoLabel, onPress: () => undo() }}
+      action={
+        notice.undo && {
+          label: 'Undo',
+          maxFontSizeMultiplier: maxFontScales.fixedFrame,
+          labelStyle: styles.undoLabel,
+          onPress: () => undo(),
+        }
+      }
       accessibilityLiveRegion="none"
       wrapperStyle={styles.wrapper}
       style={styles.bar}
     >
-      <ThemedText variant="secondary" maxFontSizeMultiplier={maxFontScales.title} style={{ color: colors.onInverseSurface }}>{notice.message}</ThemedText>
+      <ThemedText
+        variant="secondary"
+        maxFontSizeMultiplier={maxFontScales.title}
+        style={{ color: colors.onInverseSurface }}
+      >
+        {notice.message}
+      </ThemedText>
     </Snackbar>
   );
 }

@@ -18,7 +18,9 @@ describe('addItem', () => {
 
     await addItem(context, 'id', 'Chicken', null);
 
-    expect(context.store.getState().activeItems).toMatchObject([{ category: 'meat', estimatedExpiry: '2027-01-12', freshnessScore: null }]);
+    expect(context.store.getState().activeItems).toMatchObject([
+      { category: 'meat', estimatedExpiry: '2027-01-12', freshnessScore: null },
+    ]);
   });
 
   it('adds one item on a double tap', async () => {

@@ -22,12 +22,21 @@ const RESOLUTION_PHRASES: Record<ResolvedStatus, string> = {
 };
 
 /** Null `days` takes the food's usual duration. A second call with the same `id` adds nothing. */
-export async function addItem(context: AppContext, id: string, name: string, days: number | null): Promise<void> {
+export async function addItem(
+  context: AppContext,
+  id: string,
+  name: string,
+  days: number | null,
+): Promise<void> {
   const category = resolveFoodCategory(name);
   const initialDaysLeft = days ?? getDefaultDays(name, category);
   const fields = { id, name, category, initialDaysLeft, userEdited: days !== null };
-  await commit(context, (connection, { now, today }) => insertItem(connection, createItem(fields, now, today)));
-  showNotice(context, { message: `${capitalize(name)} added, with ${formatCount(initialDaysLeft, 'day')} left` });
+  await commit(context, (connection, { now, today }) =>
+    insertItem(connection, createItem(fields, now, today)),
+  );
+  showNotice(context, {
+    message: `${capitalize(name)} added, with ${formatCount(initialDaysLeft, 'day')} left`,
+  });
 }
 
 /** Marks items as used, discarded or deleted, and offers Undo. */
@@ -95,9 +104,11 @@ export async function freezeItem(context: AppContext, itemId: string): Promise<v
 }
 
 export function thawItem(context: AppContext, itemId: string, daysLeft: number): Promise<void> {
-  return commit(context, (connection, { now, today }) => updateItem(connection, itemId, { frozenAt: null,
-// The scans taken while it was frozen must not count as having missed it.
-lastSeenAt: now,
+  return commit(context, (connection, { now, today }) =>
+    updateItem(connection, itemId, {
+      frozenAt: null,
+      // The scans taken while it was frozen must not count as having missed it.
+      lastSeenAt: now,
       estimatedExpiry: addCalendarDays(today, daysLeft),
       userEdited: true,
     }),

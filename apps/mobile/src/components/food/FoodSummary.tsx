@@ -2,13 +2,13 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { ItemGroup } from '../../domain/items/expiry';
 import type { FoodItem } from '../../domain/items/food-item';
+import { getPastEstimateLabel } from '../../domain/items/group-wording';
 import { formatCount } from '../../domain/wording';
 import { useIsStacked } from '../../theme/hooks';
 import { spacing } from '../../theme/metrics';
 import { Tag } from '../Tag';
 import { ThemedText } from '../ThemedText';
 import { FoodThumbnail } from './FoodThumbnail';
-import { getPastEstimateLabel } from './item-groups';
 import { describeScore, ScoreRing } from './ScoreRing';
 
 export interface FoodSummaryProps {

@@ -28,8 +28,6 @@ export async function deleteCookingSession(
   return session;
 }
 
-
-
 /** Removes the row itself, so that an undone Finish leaves nothing in History. */
 export async function deleteLeftovers(connection: Connection, itemId: string): Promise<void> {
   await connection.delete(foodItems).where(eq(foodItems.id, itemId));

@@ -31,7 +31,7 @@ export function listItemsResolvedSince(
 }
 
 export async function insertItem(connection: Connection, item: FoodItem): Promise<void> {
- await connection.insert(foodItems).values(item).onConflictDoNothing();
+  await connection.insert(foodItems).values(item).onConflictDoNothing();
 }
 
 export async function updateItem(

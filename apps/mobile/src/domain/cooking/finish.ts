@@ -48,5 +48,9 @@ function createLeftoversName(title: string): string {
 
 export function createLeftoversItem(id: string, title: string, { now, today }: Moment): FoodItem {
   const name = createLeftoversName(title);
-  return createItem({ id, name, category: 'leftovers', initialDaysLeft: LEFTOVERS_DAYS, reason: 'Cooked at home' }, now, today);
+  return createItem(
+    { id, name, category: 'leftovers', initialDaysLeft: LEFTOVERS_DAYS, reason: 'Cooked at home' },
+    now,
+    today,
+  );
 }

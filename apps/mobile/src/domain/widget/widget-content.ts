@@ -6,6 +6,7 @@ import {
   type Timestamp,
 } from '../dates';
 import { getDaysLeft, getUrgencyGroup, sortByUrgency, type UrgencyGroup } from '../items/expiry';
+import { getPastEstimateLabel, GROUP_TITLES } from '../items/group-wording';
 import { capitalize, formatCount } from '../wording';
 import type { WidgetSnapshot } from './widget-snapshot';
 
@@ -38,12 +39,6 @@ const EMPTY_CONTENT: WidgetContent = {
   accessibilityLabel: 'Scan your fridge. Opens the camera in Crisper.',
 };
 
-const STATUS_BY_GROUP: Record<UrgencyGroup, string> = {
-  use_today: 'Use today',
-  use_soon: 'Use soon',
-  fresh: 'Fresh',
-};
-
 /** What both widgets show on `date`. */
 export function getWidgetContent(snapshot: WidgetSnapshot, date: LocalDate): WidgetContent {
   const [item] = sortByUrgency(snapshot, date);
@@ -51,7 +46,7 @@ export function getWidgetContent(snapshot: WidgetSnapshot, date: LocalDate): Wid
 
   const daysLeft = getDaysLeft(item, date);
   const tone = getUrgencyGroup(daysLeft);
-  const status = daysLeft === 0 ? 'Past estimate' : STATUS_BY_GROUP[tone];
+  const status = daysLeft === 0 ? getPastEstimateLabel(tone) : GROUP_TITLES[tone];
   const title = capitalize(item.name);
   const detail =
     daysLeft > MAX_COUNTED_DAYS

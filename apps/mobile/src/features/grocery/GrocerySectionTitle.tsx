@@ -28,10 +28,23 @@ export function GrocerySectionTitle({ section, list }: GrocerySectionTitleProps)
   return (
     <SectionTitle title={SECTION_TITLES[section]} count={rowCount || undefined}>
       {section === 'suggested' && rowCount > 1 && (
-        <ActionButton label="Add all" accessibilityLabel="Add all suggestions" variant="text" isSmall isDisabled={isPending} onPress={() => deferAction(() => accept(list.suggested))} />
+        <ActionButton
+          label="Add all"
+          accessibilityLabel="Add all suggestions"
+          variant="text"
+          isSmall
+          isDisabled={isPending}
+          onPress={() => deferAction(() => accept(list.suggested))}
+        />
       )}
       {section === 'bought' && (
-        <ActionButton label="Clear" accessibilityLabel="Clear bought items" variant="text" isSmall onPress={() => clear(list.bought)} />
+        <ActionButton
+          label="Clear"
+          accessibilityLabel="Clear bought items"
+          variant="text"
+          isSmall
+          onPress={() => clear(list.bought)}
+        />
       )}
     </SectionTitle>
   );

@@ -18,13 +18,14 @@ export function FridgeLinks(): ReactNode {
           variant="text"
           onPress={() => setIsAdding(true)}
         />
-        
-          <ActionButton
-            label="History"
-            icon={History}
-            variant="text"
-            onPress={() => router.navigate('/history')}
-          /></ButtonRow>
+
+        <ActionButton
+          label="History"
+          icon={History}
+          variant="text"
+          onPress={() => router.navigate('/history')}
+        />
+      </ButtonRow>
       {isAdding && <AddItemSheet onClose={() => setIsAdding(false)} />}
     </>
   );

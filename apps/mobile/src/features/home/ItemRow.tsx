@@ -51,7 +51,16 @@ export const ItemRow = memo(function ItemRow({
 
   return (
     <CardSegment isFirst={isFirst} isLast={isLast}>
-      <SwipeableRow isEnabled={!isSelecting} startAction={{ label: 'Used', icon: Check, tone: 'fresh', onSwipe: () => markItem('used') }} endAction={{ label: 'Discarded', icon: Trash, tone: 'use_today', onSwipe: () => markItem('discarded') }}>
+      <SwipeableRow
+        isEnabled={!isSelecting}
+        startAction={{ label: 'Used', icon: Check, tone: 'fresh', onSwipe: () => markItem('used') }}
+        endAction={{
+          label: 'Discarded',
+          icon: Trash,
+          tone: 'use_today',
+          onSwipe: () => markItem('discarded'),
+        }}
+      >
         <Touchable
           label={describeFood(summary)}
           role={isSelecting ? 'checkbox' : 'button'}

@@ -31,13 +31,7 @@ interface QuickIdeasProps {
 
 function QuickIdeasButton({ onShowQuickIdeas }: QuickIdeasProps): ReactNode {
   return (
-    <ActionButton
-      isSmall
-      variant="outlined"
-      label="Show quick ideas"
-      onPress={onShowQuickIdeas}
-      
-    />
+    <ActionButton isSmall variant="outlined" label="Show quick ideas" onPress={onShowQuickIdeas} />
   );
 }
 

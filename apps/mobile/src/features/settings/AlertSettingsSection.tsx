@@ -7,6 +7,7 @@ import { Switch } from 'react-native-paper';
 import { CardList } from '../../components/Card';
 import { ChipRow, ChoiceChip } from '../../components/ChoiceChip';
 import { MenuRow } from '../../components/MenuRow';
+import { NotificationsOffCallout } from '../../components/NotificationsOffCallout';
 import { SectionTitle } from '../../components/SectionTitle';
 import { ALERT_LEAD_DAYS } from '../../domain/alerts/alert-schedule';
 import { formatCount } from '../../domain/wording';
@@ -14,7 +15,6 @@ import type { AppContext } from '../../store/app-context';
 import { useAction, useAppState, useServices } from '../../store/hooks';
 import { selectProfile, updateProfile } from '../../store/profile';
 import { spacing } from '../../theme/metrics';
-import { AlertPermissionBanner } from './AlertPermissionBanner';
 import { AlertTimeRow } from './AlertTimeRow';
 
 function openExactAlarmSettings({ services }: AppContext): Promise<void> {
@@ -30,7 +30,7 @@ export function AlertSettingsSection(): ReactNode {
   return (
     <>
       <SectionTitle title="Alerts" />
-      <AlertPermissionBanner />
+      <NotificationsOffCallout message="Allow them to hear before food goes off and when a timer ends." />
       <CardList>
         <MenuRow
           icon={Bell}
