@@ -2,7 +2,7 @@ import type { LucideIcon } from 'lucide-react-native';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useColors } from '../theme/hooks';
+import { useColors, useIsStacked } from '../theme/hooks';
 import { radius, sizes, spacing } from '../theme/metrics';
 import { ThemedText } from './ThemedText';
 import { Touchable } from './Touchable';
@@ -29,12 +29,15 @@ export function MenuRow({
   accessory,
 }: MenuRowProps): ReactNode {
   const colors = useColors();
+  const isStacked = useIsStacked();
   const iconTone = colors.tones[isDestructive ? 'use_today' : 'primary'];
   const content = (
     <>
-      <View style={[styles.iconTile, { backgroundColor: iconTone.container }]}>
-        <Icon size={sizes.icon} color={iconTone.text} />
-      </View>
+      {!isStacked && (
+        <View style={[styles.iconTile, { backgroundColor: iconTone.container }]}>
+          <Icon size={sizes.icon} color={iconTone.text} />
+        </View>
+      )}
       <View style={styles.texts}>
         <ThemedText variant="bodyStrong" tone={isDestructive ? 'use_today' : undefined}>
           {title}

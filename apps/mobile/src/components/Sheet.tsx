@@ -4,8 +4,9 @@ import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } 
 import Animated, { FadeInDown } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useAppState } from '../store/hooks';
-import { createStylesHook } from '../theme/hooks';
+import { createStylesHook, useIsStacked } from '../theme/hooks';
 import { MOTION_DURATION_MS, radius, sizes, spacing } from '../theme/metrics';
+import { maxFontScales } from '../theme/typography';
 import { Callout } from './Callout';
 import { RoundButton } from './RoundButton';
 import { ThemedText } from './ThemedText';
@@ -34,6 +35,13 @@ export function Sheet({
   // The sheet covers the notice bar, so it repeats an error that occurs while it is open.
   const notice = useAppState((state) => state.notice);
   const [noticeAtOpening] = useState(notice);
+  // At large text sizes the subtitle scrolls, or the header would take half of the screen.
+  const isStacked = useIsStacked();
+  const subtitleText = subtitle !== undefined && (
+    <ThemedText variant="secondary" tone="neutral">
+      {subtitle}
+    </ThemedText>
+  );
 
   return (
     <Modal transparent statusBarTranslucent navigationBarTranslucent onRequestClose={onClose}>
@@ -58,18 +66,19 @@ export function Sheet({
         >
           <View style={styles.header}>
             <View style={styles.titles}>
-              <ThemedText role="heading" variant="heading">
+              <ThemedText
+                role="heading"
+                variant="heading"
+                maxFontSizeMultiplier={maxFontScales.title}
+              >
                 {title}
               </ThemedText>
-              {subtitle !== undefined && (
-                <ThemedText variant="secondary" tone="neutral">
-                  {subtitle}
-                </ThemedText>
-              )}
+              {!isStacked && subtitleText}
             </View>
             <RoundButton label="Close" icon={X} onPress={onClose} />
           </View>
           <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.section}>
+            {isStacked && subtitleText}
             {children}
           </ScrollView>
           {notice?.isError && notice !== noticeAtOpening && (

@@ -1,5 +1,5 @@
-import { normalizeFoodName } from '@crisper/shared';
 import { toLocalDate, type LocalDate, type Moment, type Timestamp } from '../dates';
+import { createItem } from '../items/create-item';
 import { getDaysLeft, sortByUrgency } from '../items/expiry';
 import { isFrozen, type FoodItem } from '../items/food-item';
 import { getEstimate, getRescannedExpiry, type Estimate } from './estimate';
@@ -46,30 +46,26 @@ export function isInFridge(item: FoodItem): boolean {
   return item.status === 'active' && !isFrozen(item);
 }
 
-function createItem({ reviewItem, estimate, scan }: Sighting, scanDate: LocalDate): FoodItem {
+function createSightedItem(
+  { reviewItem, estimate, scan }: Sighting,
+  scanDate: LocalDate,
+): FoodItem {
   const { id, name, detection, photoCropPath, editedExpiry } = reviewItem;
   const estimatedExpiry = editedExpiry ?? estimate.expiry;
-  return {
+  const fields = {
     id,
     name,
-    normalizedName: normalizeFoodName(name),
     category: estimate.category,
     storageArea: scan.storageArea,
     freshnessScore: detection?.score ?? null,
     initialDaysLeft: getDaysLeft({ estimatedExpiry }, scanDate),
     estimatedExpiry,
     reason: detection?.reason ?? '',
-    status: 'active',
-    firstSeenAt: scan.takenAt,
-    lastSeenAt: scan.takenAt,
     lastSeenScanId: scan.id,
     photoCropPath,
     userEdited: editedExpiry !== null,
-    resolvedAt: null,
-    usedInCookingMode: false,
-    frozenAt: null,
-    alertedExpiry: null,
   };
+  return createItem(fields, scan.takenAt, scanDate);
 }
 
 function applySighting(item: FoodItem, sighting: Sighting, timeZone: string): FoodItem {
@@ -150,7 +146,7 @@ export function buildScanReview(
     const match =
       item && describeMatch(item, sighting, checkOffTimes.get(item.normalizedName), today);
     if (!match?.isSame) {
-      const result = createItem(sighting, scanDate);
+      const result = createSightedItem(sighting, scanDate);
       return { reviewItem, estimate, match, result, offersEstimate: false };
     }
     const result = applySighting(match.item, sighting, timeZone);

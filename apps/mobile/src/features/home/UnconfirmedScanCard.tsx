@@ -61,7 +61,12 @@ export function UnconfirmedScanCard({ scan }: { scan: Scan }): ReactNode {
       <ButtonRow>
         <ActionButton label="Remove" variant="outlined" isSmall onPress={() => remove(scan.id)} />
         {isAwaitingAnalysis(scan) ? (
-          <ActionButton label="Retry" isSmall isBusy={isAnalysing} onPress={retryAnalysis} />
+          <ActionButton
+            label={scan.errorMessage === null ? 'Analyse' : 'Retry'}
+            isSmall
+            isBusy={isAnalysing}
+            onPress={retryAnalysis}
+          />
         ) : (
           <ActionButton label="Review" isSmall onPress={openReview} />
         )}

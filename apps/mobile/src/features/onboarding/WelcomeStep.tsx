@@ -4,14 +4,29 @@ import ScanLine from 'lucide-react-native/icons/scan-line';
 import type { ReactNode } from 'react';
 import { ActionButton } from '../../components/ActionButton';
 import { CardList } from '../../components/Card';
+import { RestoreDialog } from '../../components/data/RestoreDialog';
+import { useRestoreFlow } from '../../components/data/use-restore-flow';
 import { EmptyState } from '../../components/EmptyState';
 import { MenuRow } from '../../components/MenuRow';
 import { ScreenLayout } from '../../components/ScreenLayout';
 import { ThemedText } from '../../components/ThemedText';
 
 export function WelcomeStep({ onStart }: { onStart(): void }): ReactNode {
+  const restoreFlow = useRestoreFlow();
   return (
-    <ScreenLayout footer={<ActionButton label="Get started" onPress={onStart} />}>
+    <ScreenLayout
+      footer={
+        <>
+          <ActionButton label="Get started" onPress={onStart} />
+          <ActionButton
+            label="Restore from a file"
+            variant="text"
+            isBusy={restoreFlow.isReading}
+            onPress={restoreFlow.chooseFile}
+          />
+        </>
+      }
+    >
       <EmptyState
         title="Welcome to Crisper"
         message="I'm Pip. I'll help you eat what you buy while it's at its best."
@@ -26,6 +41,7 @@ export function WelcomeStep({ onStart }: { onStart(): void }): ReactNode {
       <ThemedText variant="secondary" tone="neutral" isCentred>
         Free, with no account and no tracking.
       </ThemedText>
+      <RestoreDialog flow={restoreFlow} />
     </ScreenLayout>
   );
 }

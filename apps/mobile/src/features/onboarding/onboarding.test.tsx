@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { createFakeServices } from '../../../../../dev/fakes/fake-services';
 import { launchApp, pressControl } from '../../../../../dev/testing/render-app';
+import { createStockedContext, exportText } from '../../../../../dev/testing/user-data';
 
 async function launchFreshInstall(initialUrl) {
   const services = await createFakeServices();
@@ -121,4 +122,15 @@ it('starts onboarding when a link opens a fresh installation', async () => {
   await launchFreshInstall('/recipes?itemId=unknown');
 
   expect(screen.getByText('Welcome to Crisper')).toBeOnTheScreen();
+});
+
+it('restores an export on a new phone without the setup questions', async () => {
+  const { services } = await launchFreshInstall();
+  services.fileTransfer.textToPick = await exportText(await createStockedContext(['Kale']));
+
+  await pressControl('Restore from a file');
+  await pressControl('Restore my data');
+
+  expect(screen.getByText('Kale')).toBeOnTheScreen();
+  expect(services.notifier.pending).toHaveLength(1);
 });

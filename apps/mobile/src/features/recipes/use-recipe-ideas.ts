@@ -2,7 +2,7 @@ import { useIsFocused } from 'expo-router';
 import { useCallback, useEffect, useState } from 'react';
 import { createProfileKey } from '../../domain/recipes/recipe-set';
 import type { ApiFailure } from '../../services/api/api-client';
-import type { AppContext } from '../../store/app-context';
+import type { AppContext, Query } from '../../store/app-context';
 import { useAction, useAppState } from '../../store/hooks';
 import { selectProfile } from '../../store/profile';
 import { loadIdeas, type RecipeIdeas } from '../../store/recipes/load-ideas';
@@ -11,7 +11,6 @@ import {
   suggestRecipes,
   type SuggestionOptions,
 } from '../../store/recipes/suggest-recipes';
-import type { Query } from '../../store/app-context';
 import { useQuery } from '../../store/use-query';
 
 /** The latest request. */

@@ -3,17 +3,15 @@ import Trash2 from 'lucide-react-native/icons/trash-2';
 import { useState, type ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
-import * as z from 'zod';
 import { ActionButton } from '../../../components/ActionButton';
 import { ButtonRow } from '../../../components/ButtonRow';
-import { DaysField } from '../../../components/DaysField';
 import { FoodThumbnail } from '../../../components/food/FoodThumbnail';
-import { FormTextField } from '../../../components/FormTextField';
+import { ItemFields } from '../../../components/food/ItemFields';
 import { Sheet } from '../../../components/Sheet';
 import { ThemedText } from '../../../components/ThemedText';
 import { addCalendarDays } from '../../../domain/dates';
 import { getDaysLeft } from '../../../domain/items/expiry';
-import { daysInputSchema, nameInputSchema } from '../../../domain/items/item-input';
+import { itemFormSchema } from '../../../domain/items/item-input';
 import type { ReviewRow } from '../../../domain/scan/review';
 import { useAction, useAppState, useServices } from '../../../store/hooks';
 import {
@@ -23,14 +21,6 @@ import {
 } from '../../../store/scans/corrections';
 import { useIsStacked } from '../../../theme/hooks';
 import { spacing } from '../../../theme/metrics';
-
-const formSchema = z.object({
-  name: nameInputSchema,
-  days: z
-    .string()
-    .transform((text) => text.trim() || null)
-    .pipe(daysInputSchema.nullable()),
-});
 
 interface ReviewItemSheetProps {
   scanId: string;
@@ -56,7 +46,7 @@ export function ReviewItemSheet({
   // Chosen once, so that a repeated submit cannot add the food twice.
   const [id] = useState(() => row?.reviewItem.id ?? createId());
   const { control, handleSubmit, formState } = useForm({
-    resolver: zodResolver(formSchema),
+    resolver: zodResolver(itemFormSchema),
     defaultValues: {
       name: row?.result.name ?? '',
       days: row ? String(getDaysLeft(row.result, today)) : '',
@@ -105,22 +95,7 @@ export function ReviewItemSheet({
           </ThemedText>
         </View>
       )}
-      <FormTextField
-        control={control}
-        name="name"
-        label="Name"
-        placeholder="For example, cheddar"
-        autoFocus={!row}
-        selectTextOnFocus
-        returnKeyType="done"
-        onSubmitEditing={() => save()}
-      />
-      <DaysField
-        control={control}
-        name="days"
-        label={row ? 'Days left' : 'Days left (optional)'}
-        hint={row ? undefined : 'Leave it empty for the usual time that this food keeps.'}
-      />
+      <ItemFields control={control} isNewItem={!row} onSubmit={save} />
       {isStacked && removeButton}
     </Sheet>
   );
