@@ -1,4 +1,5 @@
 import { addDays } from 'date-fns/addDays';
+import { millisecondsInDay } from 'date-fns/constants';
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { format } from 'date-fns/format';
 import { parseISO } from 'date-fns/parseISO';
@@ -16,7 +17,6 @@ export interface Moment {
   today: LocalDate;
 }
 
-const MILLISECONDS_PER_DAY = 86_400_000;
 const formattersByTimeZone = new Map<string, Intl.DateTimeFormat>();
 
 function getFormatter(timeZone: string): Intl.DateTimeFormat {
@@ -57,8 +57,8 @@ export function toTimestamp(date: LocalDate, time: string, timeZone: string): Ti
   const wallTime = Date.parse(`${date}T${time}:00Z`);
   const applyOffsetAt = (reference: Timestamp): Timestamp =>
     wallTime - (toWallTime(reference, timeZone) - reference);
-  const withEarlierOffset = applyOffsetAt(wallTime - MILLISECONDS_PER_DAY);
-  const withLaterOffset = applyOffsetAt(wallTime + MILLISECONDS_PER_DAY);
+  const withEarlierOffset = applyOffsetAt(wallTime - millisecondsInDay);
+  const withLaterOffset = applyOffsetAt(wallTime + millisecondsInDay);
   const exactMatch = [withEarlierOffset, withLaterOffset].find(
     (candidate) => toWallTime(candidate, timeZone) === wallTime,
   );

@@ -1,7 +1,8 @@
 import { describe, expect, it } from 'vitest';
 import { createFoodItem } from '../../../../dev/fixtures/records';
+import { TEST_TIME } from '../../../../dev/fixtures/time';
 import { createTestContext } from '../../../../dev/testing/create-test-context';
-import { findItem } from '../database/repositories/items';
+import { findItem, updateItem } from '../database/repositories/items';
 import { addItem, freezeItem, renameItem, resolveItems, setDaysLeft, thawItem } from './items';
 import { undoNotice } from './notices';
 
@@ -79,9 +80,25 @@ describe('renameItem', () => {
   it('takes the key and the category of the new name', async () => {
     const { context, item, loadItem } = await createContextWithItem({ name: 'Cheddar' });
 
-    await renameItem(context, item, 'Zucchini');
+    await renameItem(context, item.id, 'Zucchini');
 
     expect(await loadItem()).toMatchObject({ normalizedName: 'courgette', category: 'produce' });
+  });
+
+  it.each([
+    ['Chicken', { name: 'Mushrooms' }, '2027-01-12'],
+    ['Organic chicken thighs', { name: 'Mushrooms' }, '2027-01-12'],
+    ['Chicken', { name: 'Ham' }, '2027-01-12'],
+    ['Leftover stew', { name: 'Jam' }, '2027-01-13'],
+    ['Chicken', { name: 'Mushrooms', userEdited: true }, '2027-01-19'],
+    ['Chicken', { name: 'Mushrooms', frozenAt: TEST_TIME }, '2027-01-19'],
+    ['Kale', { name: 'Mushrooms' }, '2027-01-19'],
+  ])('to %s from %j, with 9 days, gives the expiry %s', async (name, fields, expectedExpiry) => {
+    const { context, item, loadItem } = await createContextWithItem({ daysLeft: 9, ...fields });
+
+    await renameItem(context, item.id, name);
+
+    expect((await loadItem()).estimatedExpiry).toBe(expectedExpiry);
   });
 });
 
@@ -131,5 +148,41 @@ describe('thawItem', () => {
     await thawItem(context, item.id, 1);
 
     expect(await loadItem()).toMatchObject({ frozenAt: null, estimatedExpiry: '2027-01-11' });
+  });
+
+  it('moves an item from the drawer to the fridge', async () => {
+    const fields = { storageArea: 'produce_drawer', frozenAt: TEST_TIME };
+    const { context, item, loadItem } = await createContextWithItem(fields);
+
+    await thawItem(context, item.id, 1);
+
+    expect((await loadItem()).storageArea).toBe('fridge');
+  });
+});
+
+describe('Undo', () => {
+  it.each([
+    ['edited days', {}, (context, itemId) => setDaysLeft(context, itemId, 10)],
+    ['a rename', {}, (context, itemId) => renameItem(context, itemId, 'Chicken')],
+    ['a thaw', { frozenAt: TEST_TIME }, (context, itemId) => thawItem(context, itemId, 1)],
+  ])('reverts %s, after a double tap too', async (_title, fields, changeItem) => {
+    const { context, item, loadItem } = await createContextWithItem(fields);
+    await Promise.all([changeItem(context, item.id), changeItem(context, item.id)]);
+
+    await undoNotice(context);
+
+    expect(await loadItem()).toEqual(item);
+  });
+
+  it('keeps the record of an alert that arrived after the change', async () => {
+    const { context, item, loadItem } = await createContextWithItem();
+    await renameItem(context, item.id, 'Kale');
+    await context.database.write((connection) =>
+      updateItem(connection, item.id, { alertedExpiry: item.estimatedExpiry }),
+    );
+
+    await undoNotice(context);
+
+    expect((await loadItem()).alertedExpiry).toBe(item.estimatedExpiry);
   });
 });

@@ -1,4 +1,4 @@
-import { getDefaultDays, normalizeFoodName, resolveFoodCategory } from '@crisper/shared';
+import { getDefaultDays, resolveFoodCategory } from '@crisper/shared';
 import {
   findItem,
   insertItem,
@@ -6,11 +6,13 @@ import {
   resolveActiveItems,
   updateItem,
 } from '../database/repositories/items';
-import { addCalendarDays } from '../domain/dates';
+import { addCalendarDays, type Moment } from '../domain/dates';
 import { createItem } from '../domain/items/create-item';
-import type { FoodItem, ResolvedStatus } from '../domain/items/food-item';
-import { canFreeze, getFreezeChanges } from '../domain/items/freezer';
-import { capitalize, formatCount } from '../domain/wording';
+import { getDaysLeft } from '../domain/items/expiry';
+import { isFrozen, type FoodItem, type ResolvedStatus } from '../domain/items/food-item';
+import { canFreeze, getFreezeChanges, getThawChanges } from '../domain/items/freezer';
+import { getRenameChanges } from '../domain/items/rename';
+import { capitalize, describeItems, formatDaysLeft } from '../domain/wording';
 import type { AppContext } from './app-context';
 import { commit } from './commit';
 import { showNotice } from './notices';
@@ -35,7 +37,7 @@ export async function addItem(
     insertItem(connection, createItem(fields, now, today)),
   );
   showNotice(context, {
-    message: `${capitalize(name)} added, with ${formatCount(initialDaysLeft, 'day')} left`,
+    message: `${capitalize(name)} added, with ${formatDaysLeft(initialDaysLeft)}`,
   });
 }
 
@@ -48,14 +50,11 @@ export async function resolveItems(
   const resolvedItems = await commit(context, (connection, { now }) =>
     resolveActiveItems(connection, itemIds, { status, resolvedAt: now }),
   );
-  const [firstItem] = resolvedItems;
-  if (!firstItem) return;
+  if (resolvedItems.length === 0) return;
 
   const resolvedIds = resolvedItems.map((item) => item.id);
-  const subject =
-    resolvedIds.length === 1 ? capitalize(firstItem.name) : formatCount(resolvedIds.length, 'item');
   showNotice(context, {
-    message: `${subject} ${RESOLUTION_PHRASES[status]}`,
+    message: `${describeItems(resolvedItems)} ${RESOLUTION_PHRASES[status]}`,
     undo: () => commit(context, (connection) => reactivateItems(connection, resolvedIds)),
   });
 }
@@ -65,52 +64,70 @@ export async function putBackItem(context: AppContext, item: FoodItem): Promise<
   showNotice(context, { message: `${capitalize(item.name)} put back` });
 }
 
-export function setDaysLeft(context: AppContext, itemId: string, daysLeft: number): Promise<void> {
-  return commit(context, (connection, { today }) =>
-    updateItem(connection, itemId, {
-      estimatedExpiry: addCalendarDays(today, daysLeft),
-      userEdited: true,
-    }),
-  );
-}
-
-export function renameItem(context: AppContext, item: FoodItem, name: string): Promise<void> {
-  return commit(context, (connection) =>
-    updateItem(connection, item.id, {
-      name,
-      normalizedName: normalizeFoodName(name),
-      category: resolveFoodCategory(name, item.category),
-    }),
-  );
-}
-
-export async function freezeItem(context: AppContext, itemId: string): Promise<void> {
-  const itemBeforeFreezing = await commit(context, async (connection, moment) => {
+/**
+ * Changes an active item, and offers an Undo that restores only the changed fields. Nothing happens
+ * when `getChanges` returns undefined or changes no value, as on the second tap of a double tap.
+ */
+async function changeItem(
+  context: AppContext,
+  itemId: string,
+  getChanges: (item: FoodItem, moment: Moment) => Partial<FoodItem> | undefined,
+  getMessage: (name: string, daysLeftText: string) => string,
+): Promise<void> {
+  const change = await commit(context, async (connection, moment) => {
     const item = await findItem(connection, itemId);
-    if (!item || !canFreeze(item, moment.today)) return undefined;
-    await updateItem(connection, itemId, getFreezeChanges(item, moment));
-    return item;
-  });
-  if (!itemBeforeFreezing) return;
+    if (item?.status !== 'active') return undefined;
+    const changedItem = { ...item, ...getChanges(item, moment) };
+    const previousFields = Object.entries(item).filter(
+      ([key, value]) => value !== changedItem[key as keyof FoodItem],
+    );
+    if (previousFields.length === 0) return undefined;
 
-  const { name, estimatedExpiry } = itemBeforeFreezing;
-  showNotice(context, {
-    message: `${capitalize(name)} moved to the freezer`,
-    undo: () =>
-      commit(context, (connection) =>
-        updateItem(connection, itemId, { frozenAt: null, estimatedExpiry }),
-      ),
+    await updateItem(connection, itemId, changedItem);
+    const daysLeftText = formatDaysLeft(getDaysLeft(changedItem, moment.today));
+    return { previousFields, message: getMessage(capitalize(changedItem.name), daysLeftText) };
   });
+  if (!change) return;
+
+  const previousValues = Object.fromEntries(change.previousFields);
+  showNotice(context, {
+    message: change.message,
+    undo: () => commit(context, (connection) => updateItem(connection, itemId, previousValues)),
+  });
+}
+
+export function setDaysLeft(context: AppContext, itemId: string, daysLeft: number): Promise<void> {
+  return changeItem(
+    context,
+    itemId,
+    (_item, { today }) => ({ estimatedExpiry: addCalendarDays(today, daysLeft), userEdited: true }),
+    (name, daysLeftText) => `${name} set to ${daysLeftText}`,
+  );
+}
+
+export function renameItem(context: AppContext, itemId: string, newName: string): Promise<void> {
+  return changeItem(
+    context,
+    itemId,
+    (item, { timeZone }) => getRenameChanges(item, newName, timeZone),
+    (name, daysLeftText) => `Renamed to ${name}, with ${daysLeftText}`,
+  );
+}
+
+export function freezeItem(context: AppContext, itemId: string): Promise<void> {
+  return changeItem(
+    context,
+    itemId,
+    (item, moment) => (canFreeze(item, moment.today) ? getFreezeChanges(item, moment) : undefined),
+    (name) => `${name} moved to the freezer`,
+  );
 }
 
 export function thawItem(context: AppContext, itemId: string, daysLeft: number): Promise<void> {
-  return commit(context, (connection, { now, today }) =>
-    updateItem(connection, itemId, {
-      frozenAt: null,
-      // The scans taken while it was frozen must not count as having missed it.
-      lastSeenAt: now,
-      estimatedExpiry: addCalendarDays(today, daysLeft),
-      userEdited: true,
-    }),
+  return changeItem(
+    context,
+    itemId,
+    (item, moment) => (isFrozen(item) ? getThawChanges(daysLeft, moment) : undefined),
+    (name, daysLeftText) => `${name} moved to the fridge, with ${daysLeftText}`,
   );
 }

@@ -26,8 +26,8 @@ export function useQuery<Data>(query: Query<Data>): Data | undefined {
             (data) => ({ data }),
             (error: unknown) => ({ error }),
           );
-        if (isFocused)
-          setState((previous) => (isDeepEqual(previous, nextState) ? previous : nextState));
+        if (!isFocused) return;
+        setState((previous) => (isDeepEqual(previous, nextState) ? previous : nextState));
       }
 
       void runQuery();

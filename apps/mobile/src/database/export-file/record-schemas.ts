@@ -99,6 +99,7 @@ const recipeSetSchema = z.object({
   sequenceNumber: countSchema,
   recipeIds: z.array(idSchema),
   itemIds: z.array(idSchema),
+  itemNames: z.array(nameSchema),
   profileKey: z.string(),
   isFallback: z.boolean(),
 });

@@ -117,6 +117,7 @@ CREATE TABLE `recipe_sets` (
 	`sequence_number` integer PRIMARY KEY NOT NULL,
 	`recipe_ids` text NOT NULL,
 	`item_ids` text NOT NULL,
+	`item_names` text NOT NULL,
 	`profile_key` text NOT NULL,
 	`is_fallback` integer NOT NULL
 );

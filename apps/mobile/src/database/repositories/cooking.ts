@@ -1,7 +1,7 @@
 import { eq } from 'drizzle-orm/sql';
 import type { CookingSession } from '../../domain/cooking/session';
 import type { Connection } from '../database';
-import { cookingSessions, foodItems } from '../schema';
+import { cookingSessions } from '../schema';
 
 export function findCookingSession(connection: Connection): Promise<CookingSession | undefined> {
   return connection.select().from(cookingSessions).get();
@@ -26,9 +26,4 @@ export async function deleteCookingSession(
     .where(eq(cookingSessions.id, sessionId))
     .returning();
   return session;
-}
-
-/** Removes the row itself, so that an undone Finish leaves nothing in History. */
-export async function deleteLeftovers(connection: Connection, itemId: string): Promise<void> {
-  await connection.delete(foodItems).where(eq(foodItems.id, itemId));
 }

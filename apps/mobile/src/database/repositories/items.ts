@@ -42,6 +42,11 @@ export async function updateItem(
   await connection.update(foodItems).set(changes).where(eq(foodItems.id, itemId));
 }
 
+/** Unlike the `deleted` status, it leaves nothing in History. */
+export async function deleteItemRow(connection: Connection, itemId: string): Promise<void> {
+  await connection.delete(foodItems).where(eq(foodItems.id, itemId));
+}
+
 interface Resolution {
   status: ResolvedStatus;
   resolvedAt: Timestamp;

@@ -39,11 +39,9 @@ export async function listRecipeSets(connection: Connection): Promise<RecipeSet[
     .select()
     .from(recipes)
     .where(inArray(recipes.id, allRecipeIds));
-  return rows.map(({ recipeIds, itemIds, profileKey, isFallback }) => ({
+  return rows.map(({ sequenceNumber, recipeIds, ...fields }) => ({
     recipes: recipeIds.flatMap((id) => allRecipes.find((recipe) => recipe.id === id) ?? []),
-    itemIds,
-    profileKey,
-    isFallback,
+    ...fields,
   }));
 }
 

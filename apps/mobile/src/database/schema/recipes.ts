@@ -21,6 +21,7 @@ export const recipeSets = sqliteTable('recipe_sets', {
   sequenceNumber: integer().primaryKey(),
   recipeIds: text({ mode: 'json' }).$type<string[]>().notNull(),
   itemIds: text({ mode: 'json' }).$type<string[]>().notNull(),
+  itemNames: text({ mode: 'json' }).$type<string[]>().notNull(),
   profileKey: text().notNull(),
   isFallback: integer({ mode: 'boolean' }).notNull(),
 });

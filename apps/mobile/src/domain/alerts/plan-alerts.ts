@@ -116,8 +116,9 @@ export function planAlerts(
       const id = `spoilage-${fireAt}`;
       const sortedItems = sortByUrgency(groupItems, alertDate);
       for (const [index, { id: itemId, estimatedExpiry }] of sortedItems.entries()) {
-        if (index === 0)
+        if (index === 0) {
           alerts.push({ id, fireAt, itemId, ...getAlertText(sortedItems, alertDate) });
+        }
         schedulesByItemId.set(itemId, {
           itemId,
           notificationId: id,

@@ -1,4 +1,5 @@
 import { MAX_FOOD_NAME_LENGTH, normalizeFoodName } from '@crisper/shared';
+import { millisecondsInDay } from 'date-fns/constants';
 import * as z from 'zod';
 import type { Timestamp } from '../dates';
 import { nameInputSchema } from '../items/item-input';
@@ -54,4 +55,9 @@ export function createEntry(id: string, input: GroceryInput, now: Timestamp): Gr
     boughtAt: null,
     dismissedAt: null,
   };
+}
+
+/** Whether the entry was checked off less than a day before `now`, in the current shop. */
+export function isRecentlyBought({ boughtAt }: GroceryEntry, now: Timestamp): boolean {
+  return boughtAt !== null && now - boughtAt < millisecondsInDay;
 }

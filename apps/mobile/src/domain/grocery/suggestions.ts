@@ -69,19 +69,20 @@ function isDue(day: number): boolean {
 }
 
 /** A check-off just before the old unit ran out is its replacement, until a scan shows otherwise. */
-function isReplaced(staple: StapleHistory, goneAt: Timestamp, { getDay }: Calendar): boolean {
+function isReplaced(staple: StapleHistory, absentSince: Timestamp, { getDay }: Calendar): boolean {
   const { lastCheckOffAt, lastSeenAt } = staple;
   if (lastCheckOffAt === null) return false;
   return (
-    lastCheckOffAt >= goneAt ||
-    (lastCheckOffAt > lastSeenAt && getDay(goneAt) - getDay(lastCheckOffAt) <= SAME_PURCHASE_DAYS)
+    lastCheckOffAt >= absentSince ||
+    (lastCheckOffAt > lastSeenAt &&
+      getDay(absentSince) - getDay(lastCheckOffAt) <= SAME_PURCHASE_DAYS)
   );
 }
 
-function describeAbsence(staple: StapleHistory, goneAt: Timestamp, moment: Moment): string {
-  if (goneAt !== staple.lastResolvedAt) return `not in the last ${MISSING_SCAN_COUNT} scans`;
+function describeAbsence(staple: StapleHistory, absentSince: Timestamp, moment: Moment): string {
+  if (absentSince !== staple.lastResolvedAt) return `not in the last ${MISSING_SCAN_COUNT} scans`;
   const verb = staple.lastResolvedStatus === 'used' ? 'used up' : 'discarded';
-  return `${verb} ${formatPastDate(toLocalDate(goneAt, moment.timeZone), moment.today)}`;
+  return `${verb} ${formatPastDate(toLocalDate(absentSince, moment.timeZone), moment.today)}`;
 }
 
 function findReplaceCause(
@@ -91,11 +92,11 @@ function findReplaceCause(
 ): Cause | undefined {
   if (units.some((unit) => unit.missingSince === null)) return undefined;
   const eventTimes = [staple.lastResolvedAt, ...units.map((unit) => unit.missingSince)];
-  const goneAt = Math.max(...eventTimes.map((time) => time ?? -Infinity));
+  const absentSince = Math.max(...eventTimes.map((time) => time ?? -Infinity));
   // An event lies in the future when the phone's clock was set back.
-  const day = Math.min(0, calendar.getDay(goneAt));
-  if (!isDue(day) || isReplaced(staple, goneAt, calendar)) return undefined;
-  return { source: 'replace', day, reason: describeAbsence(staple, goneAt, calendar) };
+  const day = Math.min(0, calendar.getDay(absentSince));
+  if (!isDue(day) || isReplaced(staple, absentSince, calendar)) return undefined;
+  return { source: 'replace', day, reason: describeAbsence(staple, absentSince, calendar) };
 }
 
 function findPredictedCause(

@@ -18,3 +18,14 @@ export function getFreezeChanges(item: FoodItem, { now, today }: Moment): Partia
   const frozenDays = typeof catalogDays === 'number' ? catalogDays : DEFAULT_FROZEN_DAYS;
   return { frozenAt: now, estimatedExpiry: addCalendarDays(today, frozenDays) };
 }
+
+export function getThawChanges(daysLeft: number, { now, today }: Moment): Partial<FoodItem> {
+  return {
+    frozenAt: null,
+    storageArea: 'fridge',
+    // The scans taken while it was frozen must not count as having missed it.
+    lastSeenAt: now,
+    estimatedExpiry: addCalendarDays(today, daysLeft),
+    userEdited: true,
+  };
+}

@@ -5,7 +5,7 @@ import type { FoodItem } from './food-item';
 export type GroupedItems = Record<ItemGroup, FoodItem[]>;
 
 export type HomeRow =
-  | { type: 'title'; key: string; group: ItemGroup; itemCount: number }
+  | { type: 'title'; key: string; group: ItemGroup; itemIds: string[] }
   | {
       type: 'item';
       key: string;
@@ -21,8 +21,9 @@ const ITEM_GROUPS: ItemGroup[] = [...URGENCY_GROUPS, 'frozen'];
 /** Each group is sorted by urgency. */
 export function groupItems(items: FoodItem[], today: LocalDate): GroupedItems {
   const groupedItems: GroupedItems = { use_today: [], use_soon: [], fresh: [], frozen: [] };
-  for (const item of sortByUrgency(items, today))
+  for (const item of sortByUrgency(items, today)) {
     groupedItems[getItemGroup(item, today)].push(item);
+  }
   return groupedItems;
 }
 
@@ -32,7 +33,7 @@ export function createHomeRows(groupedItems: GroupedItems, today: LocalDate): Ho
     const items = groupedItems[group];
     if (items.length === 0) return [];
     return [
-      { type: 'title', key: group, group, itemCount: items.length },
+      { type: 'title', key: group, group, itemIds: items.map((item) => item.id) },
       ...items.map((item, index) => ({
         type: 'item' as const,
         key: item.id,

@@ -23,6 +23,18 @@ it('finds an item that the recipe was built on and lists with a qualifier', () =
   expect(checkStock(['young leeks'], [leeks], [leeks.id]).missing).toEqual([]);
 });
 
+it.each([
+  ['Red peppers', ['red onion', 'black pepper', 'sweet red peppers']],
+  ['Baby leeks', ['baby potatoes', 'young leeks']],
+  ['Chicken thighs', ['chicken stock', 'skinless chicken thighs, diced']],
+])('links %s to the last of %j', (name, ingredientNames) => {
+  const item = createFoodItem({ name });
+
+  const { inStock } = checkStock(ingredientNames, [item], [item.id]);
+
+  expect(inStock).toMatchObject([{ ingredient: { name: ingredientNames.at(-1) } }]);
+});
+
 it('does not take milk for oat milk', () => {
   const milk = createFoodItem({ name: 'Milk' });
 

@@ -17,7 +17,14 @@ export interface IngredientStock {
   unsafeItems: FoodItem[];
 }
 
-/** An item that the recipe was built on can be listed with a qualifier: "baby spinach". */
+function isBasicIngredient({ name }: Ingredient): boolean {
+  return BASIC_INGREDIENT.test(tokenizeFoodText(name).join(' '));
+}
+
+/**
+ * An item that the recipe was built on can be listed under another wording: "young leeks". It is
+ * then the ingredient that has the most words in common with it.
+ */
 function findIngredientsFor(item: FoodItem, recipe: Recipe): Ingredient[] {
   const exactMatches = recipe.ingredients.filter(
     ({ name }) => normalizeFoodName(name) === item.normalizedName,
@@ -25,8 +32,14 @@ function findIngredientsFor(item: FoodItem, recipe: Recipe): Ingredient[] {
   if (exactMatches.length > 0 || !recipe.usesItemIds.includes(item.id)) return exactMatches;
 
   const itemWords = tokenizeFoodText(`${item.name} ${item.normalizedName}`);
+  // The last word names the food, so it counts twice.
+  const scoreMatch = ({ name }: Ingredient): number => {
+    const words = tokenizeFoodText(name);
+    return [...words, ...words.slice(-1)].filter((word) => itemWords.includes(word)).length;
+  };
   return recipe.ingredients
-    .filter(({ name }) => tokenizeFoodText(name).some((word) => itemWords.includes(word)))
+    .filter((ingredient) => !isBasicIngredient(ingredient) && scoreMatch(ingredient) > 0)
+    .sort((first, second) => scoreMatch(second) - scoreMatch(first))
     .slice(0, 1);
 }
 
@@ -47,9 +60,8 @@ export function checkIngredientStock(
       findIngredientsFor(item, recipe).includes(ingredient),
     );
     const item = items.find((candidate) => !findSafetyExclusion(candidate, today));
-    const isBasic = BASIC_INGREDIENT.test(tokenizeFoodText(ingredient.name).join(' '));
     if (item) stock.inStock.push({ ingredient, item });
-    else stock[isBasic ? 'basics' : 'missing'].push(ingredient);
+    else stock[isBasicIngredient(ingredient) ? 'basics' : 'missing'].push(ingredient);
   }
   const safeNames = stock.inStock.map(({ item }) => item.normalizedName);
   stock.unsafeItems = relatedItems.filter(

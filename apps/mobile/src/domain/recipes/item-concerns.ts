@@ -5,7 +5,7 @@ import { isFrozen, type FoodItem } from '../items/food-item';
 const MAX_SPOILED_SCORE = 15;
 
 /** No recipe may use the item. */
-export type ItemExclusion = SafetyExclusion | 'not_food' | 'off_diet';
+type ItemExclusion = SafetyExclusion | 'not_food' | 'off_diet';
 export type SafetyExclusion = 'spoiled' | 'expired';
 
 /** The user may choose the item, but it is never picked automatically. */

@@ -1,4 +1,4 @@
-import type { LocalDate } from '../dates';
+import { addCalendarDays, type LocalDate } from '../dates';
 
 export const MAX_DAILY_REGENERATIONS = 5;
 
@@ -10,9 +10,12 @@ export interface RecipeDay {
   pickedItemIds: string[];
 }
 
-/** A date that moves back, as on a flight west, keeps the count. */
+/**
+ * A date that moves back by one day, as on a flight west, keeps the count. A larger step corrects a
+ * wrong clock, and keeping the count would refuse every regeneration until the wrong date.
+ */
 export function getCurrentDay(storedDay: RecipeDay | undefined, today: LocalDate): RecipeDay {
-  if (storedDay && storedDay.date >= today) return storedDay;
+  if (storedDay && [today, addCalendarDays(today, 1)].includes(storedDay.date)) return storedDay;
   return { date: today, regenerationCount: 0, pickedItemIds: [] };
 }
 

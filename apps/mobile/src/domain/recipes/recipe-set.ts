@@ -16,6 +16,8 @@ export interface RecipeSet {
   recipes: Recipe[];
   /** The picked items, in the order of the request. */
   itemIds: string[];
+  /** The names that they had in the request. */
+  itemNames: string[];
   profileKey: string;
   /** True for templates that were stored because the request failed. */
   isFallback: boolean;
@@ -40,11 +42,16 @@ export function createRecipeRequest(pick: ItemPick, profile: Profile): RecipeReq
   return { itemNames, diets, avoidedIngredients, cookingStyle, householdSize };
 }
 
+function hasRenamedItem({ itemIds, itemNames }: RecipeSet, pick: ItemPick): boolean {
+  return pick.items.some(({ id, name }) => itemIds.includes(id) && !itemNames.includes(name));
+}
+
 function isBuiltFor(recipeSet: RecipeSet, pick: ItemPick, profile: Profile): boolean {
   const pickedIds = pick.items.map((item) => item.id);
   return (
     recipeSet.profileKey === createProfileKey(profile) &&
     hasSameIds(recipeSet.itemIds, pickedIds) &&
+    !hasRenamedItem(recipeSet, pick) &&
     (!pick.featuredItem || recipeSet.itemIds[0] === pick.featuredItem.id)
   );
 }
@@ -73,6 +80,7 @@ export function selectRecipeSet(
     // Templates for the current pick are better than templates for an earlier one.
     !newestSet.isFallback &&
     !lacksFeaturedItem(newestSet, pick) &&
+    !hasRenamedItem(newestSet, pick) &&
     !newestSet.itemIds.some((itemId) => itemId === pick.rejectedItemId) &&
     fitsProfile(newestSet, profile);
   return { recipeSet: isSuitable ? newestSet : undefined, needsRequest: true };

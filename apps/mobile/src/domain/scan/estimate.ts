@@ -10,6 +10,7 @@ import {
 } from '@crisper/shared';
 import { addCalendarDays, toLocalDate, type LocalDate } from '../dates';
 import type { FoodItem } from '../items/food-item';
+import { getRenamedCategory } from '../items/rename';
 import type { ReviewItem } from './scan';
 
 /** What a scan says about a food under its current name, before any edit of its days. */
@@ -20,11 +21,9 @@ export interface Estimate {
   expiry: LocalDate;
 }
 
-/** The model's category belongs to the name that the model chose, so the new name outranks it. */
+/** Sanitizing again applies the caps for meat and leftovers to the new name. */
 function renameDetection(detection: DetectedItem, name: string): DetectedItem {
-  const categoryFromName = resolveFoodCategory(name);
-  const keepsCategory = detection.category === 'leftovers' || categoryFromName === 'other';
-  const category = keepsCategory ? detection.category : categoryFromName;
+  const category = getRenamedCategory(name, detection.category);
   return sanitizeDetectedItems([{ ...detection, name, category }])[0] ?? detection;
 }
 
@@ -54,8 +53,8 @@ export function getRescannedExpiry(
   if (isProduce && item.storageArea === storageArea) return estimate.expiry;
 
   const catalogDays = findCatalogEntry(item.name)?.refrigeratedDays ?? 0;
-  const keepsLong = catalogDays > MAX_ESTIMATED_DAYS && item.category !== 'leftovers';
-  if (!keepsLong) return item.estimatedExpiry;
+  const hasLongDuration = catalogDays > MAX_ESTIMATED_DAYS && item.category !== 'leftovers';
+  if (!hasLongDuration) return item.estimatedExpiry;
 
   const catalogExpiry = addCalendarDays(toLocalDate(item.firstSeenAt, timeZone), catalogDays);
   if (catalogExpiry <= item.estimatedExpiry) return item.estimatedExpiry;

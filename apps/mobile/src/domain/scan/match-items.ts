@@ -1,14 +1,19 @@
-import { normalizeFoodName } from '@crisper/shared';
-import { countDaysBetween } from '../dates';
+import { countDaysBetween, type Timestamp } from '../dates';
 import type { FoodItem } from '../items/food-item';
 import type { Estimate } from './estimate';
 import type { ReviewItem, Scan } from './scan';
 
-/** One food in one scan. */
-export interface Sighting {
-  reviewItem: ReviewItem;
-  estimate: Estimate;
+/** A scan, and the time at which it is reviewed. */
+export interface ScanTime {
   scan: Scan;
+  now: Timestamp;
+}
+
+/** One food in one scan. */
+export interface Sighting extends ScanTime {
+  reviewItem: ReviewItem;
+  normalizedName: string;
+  estimate: Estimate;
 }
 
 interface Pair {
@@ -19,21 +24,25 @@ interface Pair {
   expiryDistance: number;
 }
 
+/** A `timestamp` after `now` was written before the clock was set back, so it precedes the photos. */
+export function isAfterPhotos(timestamp: Timestamp, { scan, now }: ScanTime): boolean {
+  return timestamp > scan.takenAt && timestamp <= now;
+}
+
 /** Whether `item` may be on the photos: it was neither resolved nor frozen when they were taken. */
-function couldBeInScan({ resolvedAt, frozenAt }: FoodItem, scan: Scan): boolean {
-  return [resolvedAt, frozenAt].every((leftAt) => leftAt === null || leftAt > scan.takenAt);
+function couldBeInScan({ resolvedAt, frozenAt }: FoodItem, sighting: Sighting): boolean {
+  return [resolvedAt, frozenAt].every((time) => time === null || isAfterPhotos(time, sighting));
 }
 
 function listPairs(sighting: Sighting, items: FoodItem[]): Pair[] {
-  const { reviewItem, estimate, scan } = sighting;
-  const normalizedName = normalizeFoodName(reviewItem.name);
+  const { normalizedName, estimate, scan } = sighting;
   return items
-    .filter((item) => item.normalizedName === normalizedName && couldBeInScan(item, scan))
+    .filter((item) => item.normalizedName === normalizedName && couldBeInScan(item, sighting))
     .map((item) => ({
       sighting,
       item,
       isInOtherArea: item.storageArea !== scan.storageArea,
-      isNewerThanScan: item.firstSeenAt > scan.takenAt,
+      isNewerThanScan: isAfterPhotos(item.firstSeenAt, sighting),
       expiryDistance: Math.abs(countDaysBetween(item.estimatedExpiry, estimate.expiry)),
     }));
 }

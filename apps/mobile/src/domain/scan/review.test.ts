@@ -111,6 +111,18 @@ describe('same one or new one', () => {
     expect(rows[0].match.isSame).toBe(expectedIsSame);
   });
 
+  it.each([
+    ['one stored pack', [2]],
+    ['two stored packs', [2, 5]],
+  ])('takes one of two packs as the purchase, with %s', (_title, storedDays) => {
+    const items = storedDays.map((daysLeft) => createOldItem({ name: 'Milk', daysLeft }));
+    const detections = [2, 7].map((daysLeft) => createReviewItem({ name: 'Milk', daysLeft }));
+
+    const { rows } = buildReview(detections, items, new Map([['milk', TEST_TIME]]));
+
+    expect(rows.map(({ result }) => result.id)).toEqual([items[0].id, detections[1].id]);
+  });
+
   it('moves the old item to the unseen rows for a new one', () => {
     const item = createOldItem({ storageArea: 'produce_drawer' });
     const matchChoice = { itemId: item.id, isSame: false };
@@ -174,6 +186,27 @@ describe('a late scan', () => {
   });
 });
 
+describe('a scan after the clock was set back', () => {
+  const WRONG_TIME = TEST_TIME + 30 * DAY_MS;
+
+  it.each([
+    ['used', { status: 'used', resolvedAt: WRONG_TIME }],
+    ['frozen', { frozenAt: WRONG_TIME }],
+  ])('does not match an item that was %s at the wrong time', (_title, fields) => {
+    const { rows } = buildReview([createReviewItem()], [createOldItem(fields)]);
+
+    expect(rows[0].match).toBeUndefined();
+  });
+
+  it('corrects the expiry of an item that was seen at the wrong time', () => {
+    const item = createFoodItem({ firstSeenAt: WRONG_TIME, daysLeft: 33 });
+
+    const { rows } = buildReview([createReviewItem({ daysLeft: 3 })], [item]);
+
+    expect(rows[0].result).toMatchObject({ id: item.id, estimatedExpiry: '2027-01-13' });
+  });
+});
+
 describe('unseen rows', () => {
   it('list an unmatched item of the area, to keep', () => {
     const item = createOldItem();
@@ -184,6 +217,7 @@ describe('unseen rows', () => {
   it.each([
     ['of another area', { storageArea: 'produce_drawer' }],
     ['first seen after the photos', { firstSeenAt: AFTER_SCAN }],
+    ['that a newer scan has seen', { lastSeenAt: AFTER_SCAN }],
     ['that is frozen', { frozenAt: YESTERDAY }],
     ['that is used', { status: 'used', resolvedAt: AFTER_SCAN }],
   ])('omit an item %s', (_title, fields) => {

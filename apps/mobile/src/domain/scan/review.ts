@@ -1,9 +1,10 @@
+import { normalizeFoodName } from '@crisper/shared';
 import { toLocalDate, type LocalDate, type Moment, type Timestamp } from '../dates';
 import { createItem } from '../items/create-item';
 import { getDaysLeft, sortByUrgency } from '../items/expiry';
 import { isFrozen, type FoodItem } from '../items/food-item';
 import { getEstimate, getRescannedExpiry, type Estimate } from './estimate';
-import { matchItems, type Sighting } from './match-items';
+import { isAfterPhotos, matchItems, type ScanTime, type Sighting } from './match-items';
 import type { ReviewItem, Scan, UnseenDecision } from './scan';
 
 export interface ReviewMatch {
@@ -77,7 +78,7 @@ function applySighting(item: FoodItem, sighting: Sighting, timeZone: string): Fo
     ...(detection && name !== detection.name && { name }),
     ...(editedExpiry !== null && { estimatedExpiry: editedExpiry, userEdited: true }),
   };
-  if (item.lastSeenAt > scan.takenAt) return { ...item, ...corrections };
+  if (isAfterPhotos(item.lastSeenAt, sighting)) return { ...item, ...corrections };
   return {
     ...item,
     storageArea: scan.storageArea,
@@ -93,15 +94,35 @@ function applySighting(item: FoodItem, sighting: Sighting, timeZone: string): Fo
   };
 }
 
+/**
+ * A check-off accounts for one pack of a food: a sighting that matches no item or, when all of them
+ * match, the one with the latest estimate.
+ */
+function isNewestPack(
+  sighting: Sighting,
+  sightings: Sighting[],
+  matchedItems: Map<Sighting, FoodItem>,
+): boolean {
+  const [newestPack] = sightings
+    .filter(({ normalizedName }) => normalizedName === sighting.normalizedName)
+    .sort(
+      (first, second) =>
+        Number(matchedItems.has(first)) - Number(matchedItems.has(second)) ||
+        second.estimate.daysLeft - first.estimate.daysLeft,
+    );
+  return newestPack === sighting;
+}
+
 function describeMatch(
   item: FoodItem,
-  { reviewItem: { matchChoice }, scan }: Sighting,
+  sighting: Sighting,
   checkOffTime: Timestamp | undefined,
   today: LocalDate,
 ): ReviewMatch {
-  const isOpenToScan = isInFridge(item) && item.lastSeenAt <= scan.takenAt;
+  const { matchChoice } = sighting.reviewItem;
+  const isUpdatable = isInFridge(item) && !isAfterPhotos(item.lastSeenAt, sighting);
   const wasBoughtAgain =
-    isOpenToScan && checkOffTime !== undefined && checkOffTime > item.lastSeenAt;
+    isUpdatable && checkOffTime !== undefined && checkOffTime > item.lastSeenAt;
   return {
     item,
     isSame: matchChoice?.itemId === item.id ? matchChoice.isSame : !wasBoughtAgain,
@@ -110,16 +131,17 @@ function describeMatch(
 }
 
 function listUnseenRows(
-  scan: Scan,
+  scanTime: ScanTime,
   rows: ReviewRow[],
   items: FoodItem[],
   today: LocalDate,
 ): UnseenRow[] {
+  const { scan } = scanTime;
   const matchesByItemId = new Map(rows.map(({ match }) => [match?.item.id, match]));
   const unseenItems = items.filter(isInFridge).filter((item) => {
     const match = matchesByItemId.get(item.id);
     if (match) return !match.isSame;
-    return item.storageArea === scan.storageArea && item.firstSeenAt <= scan.takenAt;
+    return item.storageArea === scan.storageArea && !isAfterPhotos(item.lastSeenAt, scanTime);
   });
   return sortByUrgency(unseenItems, today).map((item) => ({
     item,
@@ -130,21 +152,26 @@ function listUnseenRows(
 export function buildScanReview(
   scan: Scan,
   { items, checkOffTimes }: Inventory,
-  { today, timeZone }: Moment,
+  { now, today, timeZone }: Moment,
 ): ScanReview {
   const scanDate = toLocalDate(scan.takenAt, timeZone);
   const sightings = scan.reviewItems.map((reviewItem) => ({
     reviewItem,
+    normalizedName: normalizeFoodName(reviewItem.name),
     estimate: getEstimate(reviewItem, scanDate),
     scan,
+    now,
   }));
   const matchedItems = matchItems(sightings, items);
 
   const rows = sightings.map((sighting): ReviewRow => {
     const { reviewItem, estimate } = sighting;
     const item = matchedItems.get(sighting);
-    const match =
-      item && describeMatch(item, sighting, checkOffTimes.get(item.normalizedName), today);
+    const checkOffTime =
+      item && isNewestPack(sighting, sightings, matchedItems)
+        ? checkOffTimes.get(item.normalizedName)
+        : undefined;
+    const match = item && describeMatch(item, sighting, checkOffTime, today);
     if (!match?.isSame) {
       const result = createSightedItem(sighting, scanDate);
       return { reviewItem, estimate, match, result, offersEstimate: false };
@@ -165,6 +192,6 @@ export function buildScanReview(
       ...rows.filter((row) => row.match?.isPastEstimate),
       ...rows.filter((row) => !row.match?.isPastEstimate),
     ],
-    unseenRows: listUnseenRows(scan, rows, items, today),
+    unseenRows: listUnseenRows({ scan, now }, rows, items, today),
   };
 }

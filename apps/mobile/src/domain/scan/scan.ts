@@ -2,7 +2,7 @@ import type { DetectedItem, StorageArea } from '@crisper/shared';
 import type { LocalDate, Timestamp } from '../dates';
 
 export const SCAN_STATUSES = ['pending', 'analysed', 'failed', 'confirmed'] as const;
-export type ScanStatus = (typeof SCAN_STATUSES)[number];
+type ScanStatus = (typeof SCAN_STATUSES)[number];
 
 /** A detected or added food, with the user's corrections. */
 export interface ReviewItem {

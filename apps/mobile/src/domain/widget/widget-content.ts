@@ -7,7 +7,7 @@ import {
 } from '../dates';
 import { getDaysLeft, getUrgencyGroup, sortByUrgency, type UrgencyGroup } from '../items/expiry';
 import { getPastEstimateLabel, GROUP_TITLES } from '../items/group-wording';
-import { capitalize, formatCount } from '../wording';
+import { capitalize, formatDaysLeft } from '../wording';
 import type { WidgetSnapshot } from './widget-snapshot';
 
 /** The widget's name in app.config.ts, on both platforms. */
@@ -49,9 +49,7 @@ export function getWidgetContent(snapshot: WidgetSnapshot, date: LocalDate): Wid
   const status = daysLeft === 0 ? getPastEstimateLabel(tone) : GROUP_TITLES[tone];
   const title = capitalize(item.name);
   const detail =
-    daysLeft > MAX_COUNTED_DAYS
-      ? `${MAX_COUNTED_DAYS}+ days left`
-      : `${formatCount(daysLeft, 'day')} left`;
+    daysLeft > MAX_COUNTED_DAYS ? `${MAX_COUNTED_DAYS}+ days left` : formatDaysLeft(daysLeft);
   return {
     tone,
     status,
@@ -63,7 +61,7 @@ export function getWidgetContent(snapshot: WidgetSnapshot, date: LocalDate): Wid
   };
 }
 
-export interface WidgetTimelineEntry {
+interface WidgetTimelineEntry {
   startsAt: Timestamp;
   content: WidgetContent;
 }

@@ -18,7 +18,6 @@ export function FridgeLinks(): ReactNode {
           variant="text"
           onPress={() => setIsAdding(true)}
         />
-
         <ActionButton
           label="History"
           icon={History}

@@ -5,8 +5,8 @@ import { ActionButton } from '../../components/ActionButton';
 import { ITEM_GROUP_LABELS } from '../../components/food/item-groups';
 import { layoutStyles } from '../../components/ScreenLayout';
 import { SectionTitle } from '../../components/SectionTitle';
-import { sizes, spacing } from '../../theme/metrics';
 import type { HomeRow } from '../../domain/items/home-rows';
+import { sizes, spacing } from '../../theme/metrics';
 import { ItemRow } from './ItemRow';
 import type { Selection } from './use-selection';
 
@@ -18,15 +18,28 @@ interface ItemListProps {
 }
 
 export function ItemList({ rows, selection, header, footer }: ItemListProps): ReactNode {
-  const { selectedIds, startSelecting, toggleItem } = selection;
+  const { selectedIds, selectItems, toggleItem } = selection;
 
   function renderRow(row: HomeRow, index: number): ReactElement {
     if (row.type === 'title') {
       return (
         <View style={[layoutStyles.column, styles.title]}>
-          <SectionTitle {...ITEM_GROUP_LABELS[row.group]} tone={row.group} count={row.itemCount}>
+          <SectionTitle
+            {...ITEM_GROUP_LABELS[row.group]}
+            tone={row.group}
+            count={row.itemIds.length}
+          >
             {index === 0 && !selectedIds && (
-              <ActionButton label="Select" variant="text" isSmall onPress={startSelecting} />
+              <ActionButton label="Select" variant="text" isSmall onPress={() => selectItems([])} />
+            )}
+            {selectedIds && row.itemIds.length > 1 && (
+              <ActionButton
+                label="Select all"
+                accessibilityLabel={`Select all in ${ITEM_GROUP_LABELS[row.group].title}`}
+                variant="text"
+                isSmall
+                onPress={() => selectItems(row.itemIds)}
+              />
             )}
           </SectionTitle>
         </View>

@@ -1,9 +1,11 @@
 import { router, useNavigation } from 'expo-router';
-import type { ReactNode } from 'react';
+import Trash from 'lucide-react-native/icons/trash';
+import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { ActionButton } from '../../components/ActionButton';
 import { ButtonRow } from '../../components/ButtonRow';
 import { Card } from '../../components/Card';
+import { ConfirmationDialog } from '../../components/ConfirmationDialog';
 import { FoodThumbnail } from '../../components/food/FoodThumbnail';
 import { ThemedText } from '../../components/ThemedText';
 import { toLocalDate } from '../../domain/dates';
@@ -29,6 +31,7 @@ export function UnconfirmedScanCard({ scan }: { scan: Scan }): ReactNode {
   const isAnalysing = useAppState((state) => state.requests.has(scan.id));
   const analyse = useAction(analyseScan);
   const remove = useAction(removeScan);
+  const [isDialogOpen, setIsDialogOpen] = useState(false);
   const title = `${TITLES[scan.storageArea]} ${formatPastDate(toLocalDate(scan.takenAt, timeZone), today)}`;
   const hasError = !isAnalysing && scan.errorMessage !== null;
 
@@ -39,6 +42,11 @@ export function UnconfirmedScanCard({ scan }: { scan: Scan }): ReactNode {
   async function retryAnalysis(): Promise<void> {
     const outcome = await analyse(scan.id);
     if (outcome.ok && outcome.value === 'analysed' && navigation.isFocused()) openReview();
+  }
+
+  async function confirmRemoval(): Promise<void> {
+    await remove(scan.id);
+    setIsDialogOpen(false);
   }
 
   return (
@@ -59,7 +67,12 @@ export function UnconfirmedScanCard({ scan }: { scan: Scan }): ReactNode {
         </View>
       </View>
       <ButtonRow>
-        <ActionButton label="Remove" variant="outlined" isSmall onPress={() => remove(scan.id)} />
+        <ActionButton
+          label="Remove"
+          variant="outlined"
+          isSmall
+          onPress={() => setIsDialogOpen(true)}
+        />
         {isAwaitingAnalysis(scan) ? (
           <ActionButton
             label={scan.errorMessage === null ? 'Analyse' : 'Retry'}
@@ -71,6 +84,19 @@ export function UnconfirmedScanCard({ scan }: { scan: Scan }): ReactNode {
           <ActionButton label="Review" isSmall onPress={openReview} />
         )}
       </ButtonRow>
+      {isDialogOpen && (
+        <ConfirmationDialog
+          icon={Trash}
+          tone="use_today"
+          title="Remove this scan?"
+          paragraphs={["Its photos will be deleted. The items in your fridge won't change."]}
+          confirmLabel="Remove scan"
+          cancelLabel="Keep it"
+          isDestructive
+          onConfirm={confirmRemoval}
+          onCancel={() => setIsDialogOpen(false)}
+        />
+      )}
     </Card>
   );
 }

@@ -4,10 +4,10 @@ import { ITEM_GROUP_LABELS } from '../../components/food/item-groups';
 import { ThemedText } from '../../components/ThemedText';
 import { Touchable } from '../../components/Touchable';
 import { URGENCY_GROUPS, type UrgencyGroup } from '../../domain/items/expiry';
+import type { GroupedItems } from '../../domain/items/home-rows';
 import { formatCount } from '../../domain/wording';
 import { useColors, useIsNarrow } from '../../theme/hooks';
 import { radius, sizes, spacing } from '../../theme/metrics';
-import type { GroupedItems } from '../../domain/items/home-rows';
 
 interface UrgencyCountersProps {
   groupedItems: GroupedItems;
@@ -39,7 +39,6 @@ export function UrgencyCounters({
             onPress={() => onSelect(isSelected ? undefined : group)}
             style={[
               styles.counter,
-
               { backgroundColor: container, borderColor: isSelected ? text : container },
             ]}
           >
@@ -68,6 +67,5 @@ const styles = StyleSheet.create({
     borderRadius: radius.control,
     borderWidth: 2,
   },
-
   cornerIcon: { position: 'absolute', top: spacing.sm + 2, right: spacing.sm + 2 },
 });

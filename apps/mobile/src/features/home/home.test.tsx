@@ -13,6 +13,7 @@ import {
   renderApp,
   spendTimeInBackground,
 } from '../../../../../dev/testing/render-app';
+import { DESTRUCTIVE_DELAY_MS } from '../../components/ConfirmationDialog';
 import { clearFlags } from '../../store/flags';
 
 function renderFridge(records = {}) {
@@ -155,6 +156,19 @@ describe('marking items', () => {
     expect(listItemNames()).toEqual(['Tomatoes']);
   });
 
+  it('marks a whole group at once', async () => {
+    const foodItems = [0, 1, 5].map((daysLeft) =>
+      createFoodItem({ name: `Food ${daysLeft}`, daysLeft }),
+    );
+    await renderApp({ foodItems });
+    await pressControl('Select');
+    await pressControl('Select all in Use today');
+
+    await pressControl('Mark discarded');
+
+    expect(listItemNames()).toEqual(['Food 5']);
+  });
+
   it('says that the phone is full when the write fails', async () => {
     const app = await renderFridge();
     allowErrorLogs();
@@ -212,4 +226,17 @@ it('renders no other row again when one of 500 items is marked', async () => {
   await runRowAction(/^Food1,/, 'used');
 
   expect(getUri.mock.calls.filter(([path]) => visiblePaths.includes(path))).toEqual([]);
+});
+
+it.each([
+  ['Keep it', 1],
+  ['Remove scan', 0],
+])('asks before it removes a scan, and after "%s" has %i', async (answer, expectedCount) => {
+  const app = await renderApp({ scans: [createScan({ status: 'pending' })] });
+  await pressControl('Remove');
+  await advanceTime(app, DESTRUCTIVE_DELAY_MS);
+
+  await pressControl(answer);
+
+  expect(app.getContext().store.getState().unconfirmedScans).toHaveLength(expectedCount);
 });

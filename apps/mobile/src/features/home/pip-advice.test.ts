@@ -23,6 +23,12 @@ it('asks for a check instead of recommending food that is past its estimate', ()
   expect(getMessage([{ name: 'Chicken', daysLeft: 0 }])).toBe('Time to check on the chicken.');
 });
 
+it('does not recommend food that looked spoiled', () => {
+  expect(getMessage([{ name: 'Spinach', daysLeft: 1, freshnessScore: 10 }])).toBe(
+    'The spinach looked spoiled. Best not to cook with that.',
+  );
+});
+
 it('keeps the capitals of a name outside the catalog', () => {
   expect(getMessage([{ name: 'Yakult', daysLeft: 2 }])).toBe('Nothing urgent. Next up: Yakult.');
 });

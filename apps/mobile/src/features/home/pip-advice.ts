@@ -3,8 +3,9 @@ import type { PipExpression } from '../../components/Pip';
 import { countDaysBetween, type LocalDate } from '../../domain/dates';
 import { getDaysLeft } from '../../domain/items/expiry';
 import type { FoodItem } from '../../domain/items/food-item';
-import { summarizeNames } from '../../domain/wording';
 import type { GroupedItems } from '../../domain/items/home-rows';
+import { findSafetyExclusion } from '../../domain/recipes/item-concerns';
+import { summarizeNames } from '../../domain/wording';
 
 export interface PipAdvice {
   message: string;
@@ -30,6 +31,13 @@ export function getPipAdvice(
   if (daysSinceScan >= STALE_SCAN_DAYS) {
     const message = `Your last scan was ${daysSinceScan} days ago. Shall we take a fresh look?`;
     return { message, expression: 'thinking', action: 'scan' };
+  }
+  const spoiledItems = [...useToday, ...useSoon, ...fresh].filter(
+    (item) => findSafetyExclusion(item, today) === 'spoiled',
+  );
+  if (spoiledItems.length > 0) {
+    const message = `The ${listNames(spoiledItems)} looked spoiled. Best not to cook with that.`;
+    return { message, expression: 'concerned', action: 'cook' };
   }
   const withinEstimate = useToday.filter((item) => getDaysLeft(item, today) > 0);
   if (withinEstimate.length > 0) {

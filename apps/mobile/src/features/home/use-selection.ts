@@ -1,21 +1,26 @@
 import { useCallback, useState } from 'react';
+import { toggleValue } from '../../domain/lists';
 
 export interface Selection {
   /** Undefined unless the user is selecting. */
   selectedIds: string[] | undefined;
-  startSelecting(): void;
-  stopSelecting(): void;
+  /** Adds `itemIds` to the selection. Starts selecting, if necessary. */
+  selectItems(itemIds: string[]): void;
   /** Starts selecting, if necessary. */
   toggleItem(itemId: string): void;
+  stopSelecting(): void;
 }
 
 export function useSelection(): Selection {
   const [selectedIds, setSelectedIds] = useState<string[]>();
   const stopSelecting = useCallback(() => setSelectedIds(undefined), []);
   const toggleItem = useCallback((itemId: string) => {
-    setSelectedIds((ids = []) =>
-      ids.includes(itemId) ? ids.filter((id) => id !== itemId) : [...ids, itemId],
-    );
+    setSelectedIds((ids = []) => toggleValue(ids, itemId));
   }, []);
-  return { selectedIds, startSelecting: () => setSelectedIds([]), stopSelecting, toggleItem };
+
+  function selectItems(itemIds: string[]): void {
+    setSelectedIds((ids = []) => [...new Set([...ids, ...itemIds])]);
+  }
+
+  return { selectedIds, selectItems, toggleItem, stopSelecting };
 }

@@ -29,7 +29,7 @@ export function EditItemSheet({ item, onClose }: EditItemSheetProps): ReactNode 
     defaultValues: { name: item.name },
   });
   const submitForm = handleSubmit(async ({ name }) => {
-    if ((await saveName(item, name)).ok) onClose();
+    if ((await saveName(item.id, name)).ok) onClose();
   });
 
   async function deleteItem(): Promise<void> {

@@ -8,17 +8,11 @@ import { EmptyState } from '../../components/EmptyState';
 import { navigateBack } from '../../components/navigation';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { layoutStyles, ScreenLayout } from '../../components/ScreenLayout';
-import type { Connection } from '../../database/database';
-import { listItemsResolvedSince } from '../../database/repositories/items';
-import type { Moment } from '../../domain/dates';
-import { getHistoryStart, HISTORY_DAYS, type FoodItem } from '../../domain/items/food-item';
+import { HISTORY_DAYS } from '../../domain/items/food-item';
+import { loadHistory } from '../../store/item-queries';
 import { useQuery } from '../../store/use-query';
 import { spacing } from '../../theme/metrics';
 import { HistoryRow } from './HistoryRow';
-
-function loadHistory(connection: Connection, moment: Moment): Promise<FoodItem[]> {
-  return listItemsResolvedSince(connection, getHistoryStart(moment));
-}
 
 export function HistoryScreen(): ReactNode {
   const items = useQuery(loadHistory);

@@ -8,26 +8,21 @@ import { Footnote } from '../../components/Footnote';
 import { navigateBack } from '../../components/navigation';
 import { layoutStyles, ScreenLayout } from '../../components/ScreenLayout';
 import { getItemGroup } from '../../domain/items/expiry';
-import type { FoodItem, ItemObservation } from '../../domain/items/food-item';
 import { useAction, useAppState } from '../../store/hooks';
+import type { ItemDetails } from '../../store/item-queries';
 import { putBackItem } from '../../store/items';
 import { createStylesHook } from '../../theme/hooks';
 import { radius, sizes, spacing } from '../../theme/metrics';
 import { DaysSheet } from './DaysSheet';
-import { ItemFacts } from './ItemFacts';
 import { EditItemSheet } from './EditItemSheet';
+import { ItemFacts } from './ItemFacts';
 import { ItemPicture, usePictureHeight } from './ItemPicture';
 import { ItemShortcuts } from './ItemShortcuts';
 import { ItemTopBar } from './ItemTopBar';
 import { NutritionCard } from './NutritionCard';
 import { ScoreHistoryCard } from './ScoreHistoryCard';
 
-interface ItemDetailProps {
-  item: FoodItem;
-  observations: ItemObservation[];
-}
-
-export function ItemDetail({ item, observations }: ItemDetailProps): ReactNode {
+export function ItemDetail({ item, observations }: ItemDetails): ReactNode {
   const styles = useStyles();
   const today = useAppState((state) => state.today);
   const putBack = useAction(putBackItem);

@@ -5,24 +5,18 @@ import { EmptyState } from '../../components/EmptyState';
 import { navigateBack } from '../../components/navigation';
 import { ScreenLayout } from '../../components/ScreenLayout';
 import type { Connection } from '../../database/database';
-import { findItem, listObservations } from '../../database/repositories/items';
+import { loadItemDetails } from '../../store/item-queries';
 import { useQuery } from '../../store/use-query';
 import { ItemDetail } from './ItemDetail';
 
 export function ItemDetailScreen(): ReactNode {
   const { itemId } = useLocalSearchParams<{ itemId: string }>();
-  const detail = useQuery(
-    useCallback(
-      async (connection: Connection) => ({
-        item: await findItem(connection, itemId),
-        observations: await listObservations(connection, itemId),
-      }),
-      [itemId],
-    ),
+  const details = useQuery(
+    useCallback((connection: Connection) => loadItemDetails(connection, itemId), [itemId]),
   );
 
-  if (!detail) return <ScreenLayout />;
-  if (detail.item) return <ItemDetail item={detail.item} observations={detail.observations} />;
+  if (details === undefined) return <ScreenLayout />;
+  if (details) return <ItemDetail {...details} />;
   return (
     <ScreenLayout>
       <EmptyState

@@ -11,7 +11,7 @@ import { formatDate, toLocalDate, type LocalDate } from '../../domain/dates';
 import { getDaysLeft, getItemGroup } from '../../domain/items/expiry';
 import type { FoodItem } from '../../domain/items/food-item';
 import { getPastEstimateLabel } from '../../domain/items/group-wording';
-import { capitalize, formatCount } from '../../domain/wording';
+import { capitalize, formatDaysLeft } from '../../domain/wording';
 import { useAppState } from '../../store/hooks';
 import type { ToneName } from '../../theme/colors';
 import { useIsStacked } from '../../theme/hooks';
@@ -24,7 +24,7 @@ function StatusTags({ item, today }: { item: FoodItem; today: LocalDate }): Reac
   const { title, icon } = ITEM_GROUP_LABELS[group];
   return (
     <>
-      <Tag label={`${formatCount(daysLeft, 'day')} left`} tone={group} icon={icon} />
+      <Tag label={formatDaysLeft(daysLeft)} tone={group} icon={icon} />
       {daysLeft === 0 && <Tag label={getPastEstimateLabel(group)} tone={group} />}
       {daysLeft > 0 && group === 'frozen' && <Tag label={title} tone={group} />}
     </>

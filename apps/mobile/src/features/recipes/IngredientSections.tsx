@@ -12,6 +12,7 @@ import { ThemedText } from '../../components/ThemedText';
 import { Touchable } from '../../components/Touchable';
 import { getDaysLeft, getItemGroup } from '../../domain/items/expiry';
 import { isFrozen } from '../../domain/items/food-item';
+import { toggleValue } from '../../domain/lists';
 import type { IngredientStock } from '../../domain/recipes/ingredient-stock';
 import { capitalize, formatCount } from '../../domain/wording';
 import { addGroceryEntries } from '../../store/grocery/add-entries';
@@ -56,11 +57,6 @@ function MissingSection({ missing, scaleFactor }: MissingSectionProps): ReactNod
       quantity: scaleQuantity(qty, scaleFactor),
     }));
 
-  function toggleName(name: string): void {
-    const otherNames = tickedNames.filter((tickedName) => tickedName !== name);
-    setTickedNames(tickedNames.includes(name) ? otherNames : [...otherNames, name]);
-  }
-
   return (
     <>
       <View>
@@ -76,7 +72,7 @@ function MissingSection({ missing, scaleFactor }: MissingSectionProps): ReactNod
             role="checkbox"
             label={`${ingredient.name}, ${scaleQuantity(ingredient.qty, scaleFactor)}`}
             aria-checked={tickedNames.includes(ingredient.name)}
-            onPress={() => toggleName(ingredient.name)}
+            onPress={() => setTickedNames(toggleValue(tickedNames, ingredient.name))}
             style={styles.row}
           >
             <Checkmark isRound isChecked={tickedNames.includes(ingredient.name)} />

@@ -12,6 +12,7 @@ import { ThemedText } from '../../components/ThemedText';
 import { Touchable } from '../../components/Touchable';
 import { getDaysLeft, getItemGroup } from '../../domain/items/expiry';
 import type { FoodItem } from '../../domain/items/food-item';
+import { toggleValue } from '../../domain/lists';
 import { listCautions, type ItemCaution } from '../../domain/recipes/item-concerns';
 import { hasSameIds, listUsableItems, pickItems } from '../../domain/recipes/pick-items';
 import {
@@ -61,11 +62,6 @@ export function ItemPickerSheet({ ideas, onApply, onClose }: ItemPickerSheetProp
   const isAtLimit = countRegenerationsLeft(day) === 0;
   const omittedCount = activeItems.length - usableItems.length;
 
-  function toggleItem(itemId: string): void {
-    const otherIds = selectedIds.filter((id) => id !== itemId);
-    setSelectedIds(selectedIds.includes(itemId) ? otherIds : [...otherIds, itemId]);
-  }
-
   function applyPick(): void {
     onClose();
     onApply(isAutomatic ? [] : selectedIds);
@@ -88,7 +84,7 @@ export function ItemPickerSheet({ ideas, onApply, onClose }: ItemPickerSheetProp
         label={describeFood(summary)}
         aria-checked={isSelected}
         disabled={isFeatured || (isFull && !isSelected)}
-        onPress={() => toggleItem(item.id)}
+        onPress={() => setSelectedIds(toggleValue(selectedIds, item.id))}
         style={styles.row}
       >
         <FoodSummary {...summary} />

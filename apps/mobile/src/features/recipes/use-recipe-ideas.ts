@@ -34,8 +34,8 @@ interface RecipeIdeasState {
 
 /** Identifies the date, pick and Profile. */
 function createInputKey({ day, pick, profile }: RecipeIdeas): string {
-  const itemIds = pick.items.map((item) => item.id);
-  return JSON.stringify([day.date, itemIds, pick.featuredItem?.id, createProfileKey(profile)]);
+  const items = pick.items.map(({ id, name }) => [id, name]);
+  return JSON.stringify([day.date, items, pick.featuredItem?.id, createProfileKey(profile)]);
 }
 
 /** Returns undefined for a result that was read for another Profile or featured item. */

@@ -4,7 +4,7 @@ import type { AppContext } from '../app-context';
 import { subscribeToRevisions } from '../commit';
 import { reconcileAlerts } from './reconcile-alerts';
 
-export interface DeviceSync {
+interface DeviceSync {
   /**
    * Makes the next revision schedule every alert again. Android can drop alarms or change their
    * precision while the app is away, and still lists their notifications as pending.

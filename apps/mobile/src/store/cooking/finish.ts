@@ -1,9 +1,10 @@
+import { deleteCookingSession, saveCookingSession } from '../../database/repositories/cooking';
 import {
-  deleteCookingSession,
-  deleteLeftovers,
-  saveCookingSession,
-} from '../../database/repositories/cooking';
-import { insertItem, reactivateItems, resolveActiveItems } from '../../database/repositories/items';
+  deleteItemRow,
+  insertItem,
+  reactivateItems,
+  resolveActiveItems,
+} from '../../database/repositories/items';
 import { createLeftoversItem } from '../../domain/cooking/finish';
 import { formatCount } from '../../domain/wording';
 import type { AppContext } from '../app-context';
@@ -52,7 +53,7 @@ export async function finishCooking(
     undo: () =>
       commit(context, async (connection) => {
         await reactivateItems(connection, resolvedIds);
-        await deleteLeftovers(connection, leftoversId);
+        await deleteItemRow(connection, leftoversId);
         await saveCookingSession(connection, session);
       }),
   });

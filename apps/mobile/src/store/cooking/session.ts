@@ -46,7 +46,7 @@ export async function startCooking(
     return undefined;
   });
   if (stoppedSession) offerToResume(context, stoppedSession);
-  // An earlier Undo could put another session in the place of this one.
+  // An earlier Undo could replace this session with another.
   else dismissNotice(context);
 }
 

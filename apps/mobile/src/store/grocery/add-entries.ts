@@ -17,7 +17,7 @@ import {
   DISMISSAL_DAYS,
   type Suggestion,
 } from '../../domain/grocery/suggestions';
-import { capitalize, formatCount } from '../../domain/wording';
+import { capitalize, describeItems } from '../../domain/wording';
 import type { AppContext } from '../app-context';
 import { commit } from '../commit';
 import { showNotice } from '../notices';
@@ -61,10 +61,8 @@ async function addMissingEntries(
 }
 
 function announceAdditions(context: AppContext, changes: Change[]): void {
-  const [firstChange] = changes;
-  if (!firstChange) return showNotice(context, { message: 'Already on your grocery list' });
-  const subject =
-    changes.length === 1 ? capitalize(firstChange.entry.name) : formatCount(changes.length, 'item');
+  if (changes.length === 0) return showNotice(context, { message: 'Already on your grocery list' });
+  const subject = describeItems(changes.map(({ entry }) => entry));
   offerUndo(context, `${subject} added to your grocery list`, changes);
 }
 

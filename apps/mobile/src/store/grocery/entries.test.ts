@@ -132,6 +132,16 @@ describe('checkEntry and uncheckEntry', () => {
     expect(await readToBuy(context)).toMatchObject([entry]);
   });
 
+  it("keeps the purchase when last week's entry is unchecked to be bought again", async () => {
+    const { context, entry } = await createContextWithEntry();
+    await checkEntry(context, entry.id);
+    context.services.clock.advanceDays(7);
+
+    await uncheckEntry(context, entry.id);
+
+    expect(await readPurchases(context)).toHaveLength(1);
+  });
+
   it('takes back only the purchase of the unchecked entry', async () => {
     const earlierPurchase = {
       id: 'earlier',

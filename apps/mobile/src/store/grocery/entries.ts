@@ -8,6 +8,7 @@ import {
 import { deletePurchase, insertPurchase } from '../../database/repositories/purchases';
 import {
   createEntry,
+  isRecentlyBought,
   type GroceryEntry,
   type GroceryInput,
 } from '../../domain/grocery/grocery-entry';
@@ -31,13 +32,15 @@ export function checkEntry(context: AppContext, entryId: string): Promise<void> 
   });
 }
 
-/** Returns the entry to To buy, and takes its purchase back. */
+/** Returns the entry to To buy. That corrects a recent check-off, whose purchase is deleted. */
 export function uncheckEntry(context: AppContext, entryId: string): Promise<void> {
-  return commit(context, async (connection) => {
+  return commit(context, async (connection, { now }) => {
     const entry = await findEntry(connection, entryId);
     if (!entry?.boughtAt) return;
     await saveEntry(connection, { ...entry, state: 'to_buy', boughtAt: null });
-    await deletePurchase(connection, entry.normalizedName, entry.boughtAt);
+    if (isRecentlyBought(entry, now)) {
+      await deletePurchase(connection, entry.normalizedName, entry.boughtAt);
+    }
   });
 }
 

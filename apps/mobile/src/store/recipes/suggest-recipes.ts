@@ -86,7 +86,8 @@ function storeSuggestions(
       createdAt: now,
     }));
     const itemIds = pick.items.map((item) => item.id);
-    await insertRecipeSet(connection, { recipes, itemIds, profileKey, isFallback });
+    const itemNames = pick.items.map((item) => item.name);
+    await insertRecipeSet(connection, { recipes, itemIds, itemNames, profileKey, isFallback });
 
     const day = getCurrentDay(await findRecipeDay(connection), today);
     await replaceRecipeDay(connection, {
@@ -129,7 +130,7 @@ export async function suggestRecipes(
   return undefined;
 }
 
-/** Cancels the request in flight and stores templates in its place. It is never counted. */
+/** Cancels the request in flight and stores templates instead. It is never counted. */
 export async function suggestQuickRecipes(
   context: AppContext,
   options: SuggestionOptions = {},
