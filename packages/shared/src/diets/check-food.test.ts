@@ -7,6 +7,24 @@ import { AVOIDABLE_GROUP_NAMES, findViolatedDiets, fitsRestrictions } from '.';
 const ALL_DIETS = [...DIETS];
 
 describe('findViolatedDiets', () => {
+  it.each(['Kerrygold unsalted', 'Müller Corner', "Ben & Jerry's", 'Häagen-Dazs', "Hellmann's"])(
+    'knows the brand %s without its product',
+    (name) => {
+      expect(findViolatedDiets(name, ['vegan'])).toEqual(['vegan']);
+    },
+  );
+
+  it.each(["Hellmann's vegan mayo", 'Warburtons gluten free loaf'])(
+    'applies a qualifier to the brand before it in %s',
+    (name) => {
+      expect(findViolatedDiets(name, ALL_DIETS)).toEqual([]);
+    },
+  );
+
+  it('does not apply the qualifier of the next food to a brand', () => {
+    expect(findViolatedDiets('Lurpak, vegan cheese', ['vegan'])).toEqual(['vegan']);
+  });
+
   it.each([
     'chicken thighs',
     'pancetta',
@@ -20,6 +38,7 @@ describe('findViolatedDiets', () => {
     'stock',
     'kimchi',
     'eye of round',
+    'NY strip',
     'steak cut into strips',
     'smoked fish slices',
     'lamb lettuce wraps',

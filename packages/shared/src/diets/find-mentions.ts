@@ -76,9 +76,11 @@ export function findMentions(tokens: string[]): Mention[] {
       index += 1;
     } else if (term.removedGroups.length > 0) {
       const { removedGroups, endIndex } = readQualifiers(tokens, index);
-      if ([PAUSE_TOKEN, STOP_TOKEN].includes(tokens[endIndex] ?? STOP_TOKEN)) {
-        precedingMentions.forEach((mention) => removeGroups(mention, removedGroups));
-      }
+      const isTrailing = [PAUSE_TOKEN, STOP_TOKEN].includes(tokens[endIndex] ?? STOP_TOKEN);
+      const isSamePhrase = tokens[index - 1] !== PAUSE_TOKEN;
+      precedingMentions
+        .filter((mention) => isTrailing || (isSamePhrase && mention.term.isBrand))
+        .forEach((mention) => removeGroups(mention, removedGroups));
       phraseRemovedGroups = [...phraseRemovedGroups, ...removedGroups];
       precedingMentions = [];
       index = endIndex;

@@ -45,6 +45,8 @@ export interface IngredientFamily {
   genericTerms?: string;
   /** True when a recipe can make these itself, so that its title proves nothing about them. */
   isDish?: boolean;
+  /** True when a qualifier after the term applies to it: "Hellmann's vegan mayo". */
+  isBrand?: boolean;
 }
 
 export function splitTermList(termList: string): string[] {

@@ -86,7 +86,7 @@ export const SUBSTITUTIONS: Substitution[] = [
   {
     bases: `carrot, cellophane, courgette, cucumber, glass, kelp, potato, shirataki, squash, thread,
       vermicelli, zucchini`,
-    products: 'noodle',
+    products: 'noodle, vermicelli',
     removedGroups: ['gluten'],
   },
   { bases: 'cabbage, collard, lettuce, nori', products: 'wrap', removedGroups: ['gluten'] },

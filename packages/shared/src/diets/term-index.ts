@@ -8,6 +8,7 @@ export interface Term {
   groups: FoodGroup[];
   genericTerms: string[];
   isDish: boolean;
+  isBrand: boolean;
   /** Not empty only for a qualifier. */
   removedGroups: readonly FoodGroup[];
   substitutions: { bases: Set<string>; removedGroups: readonly FoodGroup[] }[];
@@ -31,6 +32,7 @@ function getOrAddTerm({ termsByFirstWord, vocabulary }: TermIndex, text: string)
     groups: [],
     genericTerms: [],
     isDish: false,
+    isBrand: false,
     removedGroups: [],
     substitutions: [],
   };
@@ -49,6 +51,7 @@ function buildTermIndex(): TermIndex {
       term.groups.push(...family.groups);
       term.genericTerms.push(...genericTerms);
       if (family.isDish) term.isDish = true;
+      if (family.isBrand) term.isBrand = true;
     }
   }
   for (const { terms, removedGroups } of QUALIFIERS) {
@@ -81,7 +84,7 @@ export function hasWordsAt(tokens: string[], startIndex: number, words: string[]
 }
 
 /** English compounds take the groups of their last part: "monkfish", "flatbread", "bierwurst". */
-const COMPOUND_HEAD = /.(fish|bread|wurst|cake|burger|cheese|steak)$/;
+const COMPOUND_HEAD = /.(fish|bread|brot|wurst|cake|burger|cheese|steak)$/;
 
 /** Finds the longest term that starts at `startIndex`, so that "butter bean" hides "butter". */
 export function findTermAt(tokens: string[], startIndex: number): Term | undefined {

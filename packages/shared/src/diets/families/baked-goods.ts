@@ -5,8 +5,7 @@ export const BAKED_GOOD_FAMILIES: IngredientFamily[] = [
     groups: ['gluten', 'dairy'],
     genericTerms: 'pastry',
     terms: `pastry, puff pastry, shortcrust, pie crust, piecrust, pie shell, tart shell,
-      pate brisee, vol au vent, croissant, pain au chocolat, pain au raisin, palmier, cheese straw,
-      cheese twist`,
+      pate brisee, vol au vent, croissant, crescent roll, palmier, cheese straw, cheese twist`,
   },
   {
     groups: ['cheese'],
@@ -29,10 +28,11 @@ export const BAKED_GOOD_FAMILIES: IngredientFamily[] = [
       bread pudding, bread and butter pudding, sticky toffee pudding, christmas pudding,
       cinnamon roll, cinnamon bun, swiss roll, roulade, babka, stollen, parkin, clafoutis,
       pastel de nata, mille feuille, cannoli, stroopwafel, snickerdoodle, gingersnap, ginger nut,
+      gingernut,
       dutch baby, souffle, battenberg, lamington, rugelach, blintz, torta, kuchen, crostata, canele,
       dorayaki, rock bun, chelsea bun, bundt, zeppole, sfogliatelle, bomboloni, spotted dick,
       roly poly, steamed pudding, summer pudding, drop scone, hotcake, lemon drizzle, yorkshire,
-      yorkie, red velvet`,
+      yorkie, red velvet, pain au chocolat, pain au raisin, pain suisse, viennoiserie`,
   },
   {
     groups: ['gluten', 'dairy', 'cheese', 'egg'],

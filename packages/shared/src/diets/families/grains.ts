@@ -46,7 +46,7 @@ export const GRAIN_FAMILIES: IngredientFamily[] = [
       perciatelli, pizzoccheri, riccioli, sedani, spirali, tonnarelli, trenette, tubetti,
       jumbo shell, kalguksu, kishimen, misua, sevai, seviyan, semiya, mee, ramyun, ramyeon, bow tie,
       bowtie, elbow, wagon wheel, pasta shell, stuffed shell, spaghetti hoop, spaghettio,
-      alphabetti`,
+      alphabetti, orzotto, farrotto`,
   },
   {
     groups: ['gluten', 'egg'],
@@ -74,7 +74,8 @@ export const GRAIN_FAMILIES: IngredientFamily[] = [
       bhatura, thepla, luchi, phulka, parotta, pav, farl, stottie, bannock, damper, zwieback,
       knackebrod, brot, brotchen, telera, bocadillo, hovis, triscuit, ritz, twiglet, matza, soldier,
       white sliced, sliced white, sliced pan, french stick, sub, garlic knot, dough ball,
-      finger roll, flatout, sandwich thin`,
+      finger roll, flatout, sandwich thin, everything bagel, seeded batch, batch loaf,
+      toastie loaf, toastie bread`,
   },
   {
     groups: ['gluten'],

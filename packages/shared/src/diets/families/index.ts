@@ -1,5 +1,6 @@
 import type { IngredientFamily } from '../food-groups';
 import { BAKED_GOOD_FAMILIES } from './baked-goods';
+import { BRAND_FAMILIES } from './brands';
 import { DAIRY_AND_EGG_FAMILIES } from './dairy-and-eggs';
 import { DISH_FAMILIES } from './dishes';
 import { GRAIN_FAMILIES } from './grains';
@@ -13,6 +14,7 @@ import { SWEET_AND_DRINK_FAMILIES } from './sweets-and-drinks';
 
 export const INGREDIENT_FAMILIES: IngredientFamily[] = [
   ...BAKED_GOOD_FAMILIES,
+  ...BRAND_FAMILIES.map((family) => ({ ...family, isBrand: true })),
   ...DAIRY_AND_EGG_FAMILIES,
   ...DISH_FAMILIES,
   ...GRAIN_FAMILIES,

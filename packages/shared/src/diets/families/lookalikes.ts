@@ -11,7 +11,7 @@ export const LOOKALIKE_FAMILIES: IngredientFamily[] = [
       milk thistle, tiger milk, custard apple, romano pepper, romano bean, caramel colour,
       caramel color, cheese grater, ice cream scoop, ice cream maker, pudding rice, pudding basin,
       risotto rice, tikka paste, tikka powder, butter leaf, chocolate habanero, honey nut squash,
-      honey dew, honey pomelo`,
+      honey dew, honey pomelo, cream style corn`,
   },
   {
     groups: [],
@@ -32,7 +32,8 @@ export const LOOKALIKE_FAMILIES: IngredientFamily[] = [
       steak seasoning, steak knife, meat thermometer, stock pot, kebab skewer, chipotle in adobo,
       adobo sauce, adobo seasoning, paella rice, paella pan, buffalo tomato, turtle bean,
       drumstick leaf, brown turkey fig, blood plum, blood peach, steak fry, steak chip, mango cheek,
-      leaf from the rib, tough rib, thick rib, centre rib, center rib, seed and rib`,
+      leaf from the rib, tough rib, thick rib, centre rib, center rib, seed and rib,
+      lamb quarter, goat horn pepper, frank redhot, frank red hot, frank hot sauce`,
   },
   // Fish and shellfish
   {

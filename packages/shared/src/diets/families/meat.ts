@@ -31,7 +31,8 @@ export const MEAT_FAMILIES: IngredientFamily[] = [
       tallow, suet, bovril, boeuf, ossobuco, osso buco, carpaccio, new york strip, oxcheek, bullock,
       flat iron, hanger, london broil, tomahawk, tournedos, shin, bistec, bistecca, manzo, vitello,
       basturma, pastirma, sucuk, sujuk, galbi, kalbi, carne asada, short rib, top round,
-      bottom round, eye of round, eye round, round roast, rib roast, blade roast, featherblade`,
+      bottom round, eye of round, eye round, round roast, rib roast, blade roast, featherblade,
+      ny strip, kansas city strip, strip loin, striploin, top blade, delmonico, flanken, hamburger meat`,
   },
   {
     groups: ['meat', 'lamb'],
@@ -63,6 +64,10 @@ export const MEAT_FAMILIES: IngredientFamily[] = [
       breakfast link, hot link, frank, weiner, boudin blanc`,
   },
   {
+    groups: ['meat', 'dairy'],
+    terms: 'liver pate, liver parfait',
+  },
+  {
     groups: ['meat', 'lamb', 'gluten'],
     terms: 'haggis',
   },
@@ -81,6 +86,6 @@ export const MEAT_FAMILIES: IngredientFamily[] = [
   {
     groups: ['insect_product'],
     terms: `honey, honeyed, honeycomb, beeswax, royal jelly, bee pollen, propolis, shellac, mead,
-      hydromel`,
+      hydromel, manuka`,
   },
 ];

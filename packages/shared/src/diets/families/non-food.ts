@@ -12,7 +12,7 @@ export const NON_FOOD_FAMILIES: IngredientFamily[] = [
       lighter fluid, motor oil, paint, varnish, glue, superglue, adhesive, solvent, poison,
       pesticide, insecticide, herbicide, weedkiller, weed killer, fertiliser, fertilizer,
       air freshener, deodoriser, deodorizer, silica gel, battery, camera film, ice pack, candle,
-      windex, clorox, lysol, dettol, domestos`,
+      windex, clorox, lysol, dettol, domestos, repellent, firelighter, matchbox, laundry pod`,
   },
   {
     groups: ['non_food'],
@@ -21,13 +21,14 @@ export const NON_FOOD_FAMILIES: IngredientFamily[] = [
       cough syrup, cough mixture, painkiller, paracetamol, acetaminophen, ibuprofen, aspirin,
       codeine, morphine, amoxicillin, penicillin, antihistamine, antacid, laxative, calpol, tylenol,
       advil, nurofen, gaviscon, ozempic, wegovy, mounjaro, vitamin tablet, multivitamin, nicotine,
-      tobacco, cigarette, vape`,
+      tobacco, cigarette, vape, probiotic capsule, vitamin capsule, contact lens`,
   },
   {
     groups: ['non_food'],
     terms: `shampoo, conditioner, lotion, moisturiser, moisturizer, sunscreen, sun cream,
       face cream, hand cream, eye cream, shaving cream, face mask, serum, cosmetic, makeup,
       lipstick, nail polish, perfume, deodorant, toothpaste, mouthwash, hair dye, pet food,
-      cat food, dog food, cat treat, dog treat, fish food, bait, breast milk, breastmilk`,
+      cat food, dog food, cat treat, dog treat, fish food, bait, breast milk, breastmilk, lip balm,
+      lip gloss, mascara`,
   },
 ];

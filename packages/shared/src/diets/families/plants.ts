@@ -12,7 +12,7 @@ export const PLANT_FAMILIES: IngredientFamily[] = [
     terms: `almond, brazil nut, cashew, chestnut, cobnut, filbert, hazelnut, macadamia, pecan,
       pine nut, pinenut, pine kernel, pignoli, pistachio, walnut, candlenut, marzipan, orgeat,
       almondmilk, almond butter, cashew butter, hazelnut butter, pecan butter, pistachio butter,
-      walnut butter, macadamia butter, chestnut cream`,
+      walnut butter, macadamia butter, chestnut cream, marcona`,
   },
   {
     groups: ['peanut'],
@@ -27,7 +27,8 @@ export const PLANT_FAMILIES: IngredientFamily[] = [
   {
     groups: ['sesame'],
     terms: `sesame, tahini, tahina, halva, halvah, zaatar, za atar, gomasio, benne, gingelly,
-      shichimi, furikake, sesame butter`,
+      shichimi, furikake, sesame butter, everything bagel, everything seasoning, simit, bagel seasoning,
+      everything bagel seasoning`,
   },
   {
     groups: ['fish'],

@@ -6,7 +6,7 @@ export const SAUCE_FAMILIES: IngredientFamily[] = [
     terms: `soy sauce, soya sauce, shoyu, teriyaki, hoisin, kecap manis, ketjap manis,
       black bean sauce, yellow bean sauce, doubanjiang, gochujang, doenjang, ssamjang, miso,
       stir fry sauce, tonkatsu sauce, maggi, dark soy, light soy, sweet soy, sodium soy, salt soy,
-      splash of soy, dash of soy`,
+      splash of soy, dash of soy, sweet bean sauce, brown bean sauce, chilli bean sauce`,
   },
   {
     groups: ['soy'],

@@ -17,7 +17,7 @@ export const SEAFOOD_FAMILIES: IngredientFamily[] = [
       hilsa, rohu, lingcod, megrim, opah, porgy, pouting, red drum, black drum, scrod, scup, tench,
       wrasse, capelin, menhaden, smokie, finnan haddie, buckling, matjes, sild, brisling, lutefisk,
       mentaiko, tarama, kamaboko, ikan, hondashi, saba, maguro, poisson, pesce, pescado, saumon,
-      thon, tonno`,
+      thon, tonno, mojama, bangus`,
   },
   {
     groups: ['shellfish'],
@@ -27,11 +27,15 @@ export const SEAFOOD_FAMILIES: IngredientFamily[] = [
       cuttlefish, octopus, pulpo, sea urchin, sea cucumber, jellyfish, snail, escargot, belacan,
       bagoong, crustacean, mollusc, mollusk, littleneck, cherrystone, moreton bay bug, yabby,
       yabbie, uni, percebes, seppia, scungilli, langostino, camarones, gamberi, ebi, terasi,
-      clamato`,
+      clamato, queenie`,
   },
   {
     groups: ['fish', 'shellfish'],
     terms: 'seafood, frutti di mare, fruit de mer',
+  },
+  {
+    groups: ['fish', 'dairy'],
+    terms: 'salmon pate, mackerel pate, trout pate, tuna pate',
   },
   {
     groups: ['shellfish', 'gluten'],

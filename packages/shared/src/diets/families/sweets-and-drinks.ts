@@ -5,7 +5,7 @@ export const SWEET_AND_DRINK_FAMILIES: IngredientFamily[] = [
     groups: ['dairy'],
     genericTerms: 'chocolate',
     terms: `chocolate, milk chocolate, white chocolate, chocolate truffle, smarties, m and m,
-      galaxy bar, snickers`,
+      galaxy bar`,
   },
   {
     groups: ['dairy'],
