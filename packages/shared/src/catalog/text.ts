@@ -15,7 +15,7 @@ const LETTER_REPLACEMENTS: Record<string, string> = {
 /** Food words that `pluralize` gets wrong. */
 const INVARIANT_WORD_PATTERN = /(?:ous|molasses|cassis|pastis|anis|calvados|speculoos|schnapps)$/;
 const PLAIN_PLURAL_PATTERN =
-  /(?:cookie|brownie|blondie|smoothie|veggie|hoagie|potpie|brie|quiche|brioche|ganache|ceviche|mousse|tiramisu|tofu|yuzu)s$/;
+  /(?:cookie|brownie|blondie|smoothie|veggie|hoagie|toastie|sarnie|potpie|brie|quiche|brioche|ganache|ceviche|mousse|tiramisu|tofu|yuzu)s$/;
 const I_PLURAL_PATTERN = /(?:chill?i|pierogi)es$/;
 
 /**

@@ -25,7 +25,7 @@ export const analysisOptionsSchema = z.object({
 export type AnalysisOptions = z.infer<typeof analysisOptionsSchema>;
 
 /** A rectangle in fractions of the upright photo, measured from its top left corner. */
-export const boundingBoxSchema = z.object({
+const boundingBoxSchema = z.object({
   x: z.number(),
   y: z.number(),
   width: z.number(),

@@ -26,6 +26,7 @@ function getServings(template: RecipeTemplate, request: RecipeRequest): number {
 }
 
 function formatGrams(grams: number): string {
+  if (grams >= 1000) return `${Math.round(grams / 100) / 10} kg`;
   const increment = grams > 100 ? 25 : 10;
   return `${Math.max(1, Math.round(grams / increment)) * increment} g`;
 }

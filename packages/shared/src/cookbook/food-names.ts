@@ -7,6 +7,7 @@ const STORAGE_PREFIX =
   /^((ready-)?cooked|dried|fresh|frozen|ground|raw|(canned|tinned)(?! tomato)) /;
 const FORM_SUFFIX =
   / (breast|bulb|clove|fillet|floret|rasher|slice|spear|stalk|stick|on the cob)s?$/;
+const NAMED_LEAVES = /(spinach|rocket|basil|mint|coriander) leaves$/;
 const INVARIANT_ENDING = /(greens|leaves|cuts)$/;
 
 const normalizedNameCache = new Map<string, string>();
@@ -33,7 +34,7 @@ export function formatItemName(itemName: string): string {
 
 /** Drops the words that only the ingredient list needs: "frozen cod fillets" is "cod". */
 export function shortenName(name: string): string {
-  return name.replace(STORAGE_PREFIX, '').replace(FORM_SUFFIX, '');
+  return name.replace(STORAGE_PREFIX, '').replace(FORM_SUFFIX, '').replace(NAMED_LEAVES, '$1');
 }
 
 /** The form that qualifies a dish: "peas" is "pea", as in "pea soup". */

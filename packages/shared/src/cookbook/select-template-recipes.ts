@@ -1,21 +1,16 @@
-import { normalizeFoodName } from '../catalog';
 import { RECIPE_COUNT, type RecipeRequest, type RecipeSuggestion } from '../contracts/recipes';
 import { findRecipeViolations, fitsRestrictions } from '../diets';
 import { buildRecipe } from './build-recipe';
 import { fillTemplate } from './fill-template';
-import { formatItemName } from './food-names';
 import { createCandidate, findBestCandidate, type Candidate } from './rank-candidates';
+import { resolveItem } from './resolve-item';
 import { RECIPE_TEMPLATES } from './templates';
 import type { Food } from './types';
 
 /** The request's items that fit its restrictions, each food once, most urgent first. */
 function listUsableItems(request: RecipeRequest): Food[] {
   return request.itemNames
-    .map((itemName, itemIndex) => ({
-      name: formatItemName(itemName),
-      normalizedName: normalizeFoodName(itemName),
-      itemIndex,
-    }))
+    .map((itemName, itemIndex) => ({ ...resolveItem(itemName), itemIndex }))
     .filter(({ name }) => fitsRestrictions(name, request))
     .filter(
       (item, index, items) =>

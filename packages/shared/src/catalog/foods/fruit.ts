@@ -46,7 +46,7 @@ export const FRUIT = defineFoods('produce', 'produce', [
   ['redcurrants', 'cherries', 6, 360, 'red currants'],
   ['rhubarb', 'leafy-green', 7, UNKNOWN],
   ['strawberries', 'strawberry', 3, 360],
-  ['watermelon', 'watermelon', 4, 30],
+  ['watermelon', 'watermelon', 4, 30, 'water melon'],
   ['tomatoes', 'tomato', UNKNOWN, 60, 'vine tomatoes', 'plum tomatoes', 'roma tomatoes'],
   ['cherry tomatoes', 'tomato', 5, UNKNOWN, 'grape tomatoes', 'baby tomatoes'],
 ]);

@@ -3,7 +3,7 @@ import { defineFoods, NO_FREEZING, UNKNOWN } from './define-foods';
 export const VEGETABLES = defineFoods('produce', 'produce', [
   ['artichokes', 'broccoli', 14, NO_FREEZING, 'globe artichokes'],
   ['asparagus', 'seedling', 4, 150, 'asparagus spears'],
-  ['aubergines', 'eggplant', 7, 240, 'eggplants', 'brinjal'],
+  ['aubergines', 'eggplant', 7, 240, 'eggplants', 'egg plants', 'brinjal'],
   ['bean sprouts', 'seedling', 10, UNKNOWN, 'beansprouts'],
   ['beetroot', 'roasted-sweet-potato', 14, 240, 'beets'],
   ['broad beans', 'pea-pod', 5, 240, 'fava beans'],

@@ -91,7 +91,7 @@ export const BREAD_TEMPLATES: RecipeTemplate[] = [
         amount: 1.3,
         defaults: ['cheddar', 'vegan cheese'],
       }),
-      bread: buildAround(['bread'], { defaults: BREAD_DEFAULTS, amount: '4 slices' }),
+      bread: buildAround(['bread', 'sourdough'], { defaults: BREAD_DEFAULTS, amount: '4 slices' }),
       fillings: buildAround(
         [
           ...SLICED_MEATS,
@@ -146,7 +146,7 @@ export const BREAD_TEMPLATES: RecipeTemplate[] = [
           defaults: ['tomatoes', 'cucumber'],
         },
       ),
-      bread: buildAround(['bread', 'baguette', 'bagels', 'bread rolls'], {
+      bread: buildAround(['bread', 'sourdough', 'baguette', 'bagels', 'bread rolls'], {
         defaults: BREAD_DEFAULTS,
         amount: '160 g',
       }),

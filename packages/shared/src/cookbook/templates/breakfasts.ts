@@ -114,7 +114,9 @@ export const BREAKFAST_TEMPLATES: RecipeTemplate[] = [
     styles: ['quick'],
     untimedMinutes: 8,
     slots: {
-      bread: buildAround(['bread', 'baguette', 'croissants', 'bread rolls'], { amount: '160 g' }),
+      bread: buildAround(['bread', 'sourdough', 'baguette', 'croissants', 'bread rolls'], {
+        amount: '160 g',
+      }),
       fruit: buildAround(BREAKFAST_FRUIT, {
         maxCount: 2,
         amount: 0.8,

@@ -62,7 +62,7 @@ export const CURRY_TEMPLATES: RecipeTemplate[] = [
     },
     steps: [
       '{prep: vegetables, onion, garlic, ginger}.',
-      'Heat the {oil} in a deep pan with a lid. Rinse the {rice} and put it on to cook as the packet says.',
+      'Rinse the {rice} and put it on to cook as the packet says. {prep: protein}. Heat the {oil} in a deep pan with a lid.',
       FRY_PROTEIN,
       'Fry the {onion, vegetables.soft} for 7 minutes, until golden. Add the {garlic, ginger, spice} and stir until fragrant.',
       'Add the {tomatoes, coconutMilk, vegetables.firm} with a splash of water. Cover and simmer for 15 minutes.',
@@ -152,7 +152,7 @@ export const CURRY_TEMPLATES: RecipeTemplate[] = [
     },
     steps: [
       '{prep: vegetables}.',
-      'Put the {rice} on to cook as the packet says. Heat the {oil} in a deep pan.',
+      'Put the {rice} on to cook as the packet says. {prep: protein}. Heat the {oil} in a deep pan.',
       FRY_PROTEIN,
       'Fry the {vegetables.soft} for 5 minutes. Add the {paste} and stir until fragrant. Bruise the {lemongrass} and drop in, to discard later.',
       'Add the {coconutMilk, vegetables.firm}, cover and simmer for 10 minutes.',

@@ -131,7 +131,7 @@ export const LEFTOVER_TEMPLATES: RecipeTemplate[] = [
     slots: {
       pate: buildAround(['pâté'], { amount: '120 g' }),
       ...PICKLE_SLOTS,
-      bread: buildAround(['bread', 'baguette'], {
+      bread: buildAround(['bread', 'sourdough', 'baguette'], {
         defaults: ['bread', 'gluten-free bread'],
         amount: '4 slices',
       }),

@@ -130,7 +130,7 @@ export const PAN_TEMPLATES: RecipeTemplate[] = [
     },
     steps: [
       '{prep: roots, vegetables, onion}.',
-      'Boil the {roots} for 7 minutes, until almost tender, and drain well. Heat the {oil} in a large frying pan.',
+      'Boil the {roots} for 7 minutes, until almost tender, and drain well. {prep: protein}. Heat the {oil} in a large frying pan.',
       FRY_PROTEIN,
       'Fry the {roots, onion, vegetables.soft} for 10 minutes, turning only now and then, until crisp and golden.',
       'Stir in the {vegetables.crisp, vegetables.delicate} and cook for 4 minutes, until tender.',

@@ -102,7 +102,8 @@ export const RICE_TEMPLATES: RecipeTemplate[] = [
       seasoning: SEASONING,
     },
     steps: [
-      '{prep: vegetables, onion, garlic}. Heat the {oil} in a wide pan.',
+      '{prep: vegetables, onion, garlic}.',
+      '{prep: protein}. Heat the {oil} in a wide pan.',
       FRY_PROTEIN,
       'Fry the {onion, vegetables.soft} for 6 minutes. Stir in the {rice, garlic, paprika, saffron}.',
       'Add the {stock, vegetables.crisp} and season. Simmer for 15 minutes without stirring.',

@@ -1,7 +1,7 @@
 // Text that several templates share. It names the slots `protein`, `vegetables` and `pasta`.
 
 export const FRY_PROTEIN =
-  '{prep: protein}. Fry the {protein} for {minutes: protein} minutes, until {doneness: protein}, then lift out and rest on a plate.';
+  'Fry the {protein} for {minutes: protein} minutes, until {doneness: protein}, then lift out and rest on a plate.';
 
 export const STEAM_FIRM_VEGETABLES =
   'Add the {vegetables.firm} with a good splash of water, cover and cook for 10 minutes, stirring now and then, until just tender.';

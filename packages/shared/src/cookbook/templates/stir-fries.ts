@@ -47,7 +47,7 @@ export const STIR_FRY_TEMPLATES: RecipeTemplate[] = [
     },
     steps: [
       '{prep: vegetables, garlic, ginger, chilli}.',
-      'Put the {rice} on to cook as the packet says. Heat the {oil} in a wok until it shimmers.',
+      'Put the {rice} on to cook as the packet says. {prep: protein}. Heat the {oil} in a wok until it shimmers.',
       FRY_PROTEIN,
       STIR_FRY_VEGETABLES,
       'Stir in the {garlic, ginger, chilli} until fragrant. Add the {vegetables.delicate} and toss for 2 minutes.',
@@ -79,7 +79,7 @@ export const STIR_FRY_TEMPLATES: RecipeTemplate[] = [
     steps: [
       '{prep: vegetables, garlic}.',
       'Whisk the {nutButter, soySauce, chilli} with enough hot water to make a pourable sauce. Squeeze in the {lime}.',
-      'Cook the {noodles} as the packet says, unless already cooked, and rinse. Heat the {oil} in a wok.',
+      'Cook the {noodles} as the packet says, unless already cooked, and rinse. {prep: protein}. Heat the {oil} in a wok.',
       FRY_PROTEIN,
       STIR_FRY_VEGETABLES,
       'Stir in the {garlic} until fragrant. Add the {vegetables.delicate} and toss for 2 minutes.',
@@ -109,7 +109,7 @@ export const STIR_FRY_TEMPLATES: RecipeTemplate[] = [
       oil: requireNeutralOil('2 tbsp'),
     },
     steps: [
-      '{prep: vegetables, garlic}. Heat the {oil} in a wok.',
+      '{prep: vegetables, garlic, protein}. Pour the {oil} into a wok.',
       FRY_PROTEIN,
       STIR_FRY_VEGETABLES,
       'Stir in the {garlic} until fragrant. Add the {kimchi, vegetables.delicate} and toss for 2 minutes.',
