@@ -12,13 +12,10 @@ RUN npm run build
 
 FROM node:22-slim
 ENV NODE_ENV=production HOST=0.0.0.0 PORT=3000
-# Limits the fragmentation that image buffers cause in glibc's allocator.
-ENV MALLOC_ARENA_MAX=2
 WORKDIR /app
 COPY --from=build /app/node_modules node_modules
 COPY --from=build /app/apps/api apps/api
 USER node
 EXPOSE 3000
 HEALTHCHECK CMD ["node", "-e", "fetch(`http://127.0.0.1:${process.env.PORT}/health`).then((response) => process.exit(response.ok ? 0 : 1))"]
-# Node runs without npm in front of it, so that it receives SIGTERM.
-CMD ["node", "apps/api/dist/main.js"]
+CMD ["sh", "apps/api/start.sh"]

@@ -17,16 +17,16 @@ export async function buildApi(): Promise<void> {
 
 /**
  * Runs the production bundle in a child process on a free port. `launcher` is a command that wraps
- * Node, such as taskset. Rejects with the exit code and the log when the API does not start.
+ * start.sh, such as taskset. Rejects with the exit code and the log when the API does not start.
  */
 export function startBuiltApi(
   environment: Environment,
   launcher: string[] = [],
 ): Promise<BuiltApi> {
-  const [command, ...commandArguments] = [...launcher, process.execPath, 'dist/main.js'];
+  const [command, ...commandArguments] = [...launcher, 'sh', 'start.sh'];
   const child = spawn(command, commandArguments, {
     cwd: API_DIRECTORY,
-    env: { PORT: '0', ...environment } as NodeJS.ProcessEnv,
+    env: { PATH: process.env.PATH, PORT: '0', ...environment } as NodeJS.ProcessEnv,
     stdio: ['ignore', 'pipe', 'inherit'],
   });
 

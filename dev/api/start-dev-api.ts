@@ -3,7 +3,7 @@ import { parseSettings } from '../../apps/api/src/config/settings';
 import { createApp } from '../../apps/api/src/create-app';
 import { startFakeModelServer } from '../model-server/start-fake-model-server';
 
-export interface DevApi {
+interface DevApi {
   url: string;
   usesFakeModel: boolean;
   close(): Promise<void>;

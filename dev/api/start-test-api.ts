@@ -12,7 +12,7 @@ import {
 } from '../model-server/start-fake-model-server';
 import { createJpeg, createScanForm } from './photo-fixtures';
 
-export interface TestApi {
+interface TestApi {
   url: string;
   model: FakeModelServer;
   /** Everything that the API has logged for its requests. */

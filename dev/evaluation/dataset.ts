@@ -13,7 +13,7 @@ const REQUIRED_COLUMNS = ['file', 'labels'];
 const NON_FOOD_PREFIX = 'not-food/';
 const APP_JPEG_QUALITY = 70;
 
-export interface LabelledBox extends BoundingBox {
+interface LabelledBox extends BoundingBox {
   name: string;
 }
 

@@ -9,7 +9,7 @@ import {
 } from '@crisper/shared';
 import type { PhotoLabels } from './dataset';
 
-export interface ScanResult {
+interface ScanResult {
   labels: PhotoLabels;
   /** Absent when the request failed. */
   items?: RawDetectedItem[];

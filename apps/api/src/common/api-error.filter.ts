@@ -30,7 +30,7 @@ function convertException(exception: unknown): ApiError {
     case HttpStatus.BAD_REQUEST:
       return new ApiError(
         'invalid_request',
-        `The request is malformed, or has files other than 1 to ${MAX_PHOTO_COUNT} "photos".`,
+        `The JSON or multipart body is malformed, or an upload has files other than 1 to ${MAX_PHOTO_COUNT} "photos".`,
       );
     case HttpStatus.NOT_FOUND:
       return new ApiError('not_found', 'No route has this method and path.');

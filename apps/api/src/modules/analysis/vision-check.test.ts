@@ -1,4 +1,5 @@
 import { describe, expect, it } from 'vitest';
+import { createJpeg, createScanForm } from '../../../../../dev/api/photo-fixtures';
 import { readFailure, recordModelCalls, startTestApi } from '../../../../../dev/api/start-test-api';
 import {
   respondAfterReadingPhotos,
@@ -44,6 +45,26 @@ describe('the vision check', () => {
     await api.postScan();
 
     expect(modelCalls).toHaveLength(1);
+  });
+
+  it('refuses a text-only model that replaces the verified one between two scans', async () => {
+    const api = await startTestApi();
+    await api.postScan();
+    api.model.setResponder(respondAfterReadingPhotos(0));
+
+    const response = await api.postScan();
+
+    expect(await readFailure(response)).toBe('503 model_unavailable');
+  });
+
+  it('accepts a scan whose item names could account for all of its tokens', async () => {
+    const api = await startTestApi();
+    const activeItemNames = JSON.stringify(Array(60).fill('a'.repeat(60)));
+    const body = createScanForm([await createJpeg()], { activeItemNames });
+
+    const response = await api.postScan({ body });
+
+    expect(response.status).toBe(200);
   });
 
   it('refuses a text-only model that replaces the verified one after an outage', async () => {

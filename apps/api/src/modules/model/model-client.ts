@@ -6,9 +6,9 @@ import type * as z from 'zod';
 import { ApiError } from '../../common/api-error';
 import { SETTINGS, type Settings } from '../../config/settings';
 import { readPromptTokenCount, readReply } from './completion';
-import { convertClientError } from './model-errors';
+import { convertClientError, createUnavailableError } from './model-errors';
 import { ModelQueue } from './model-queue';
-import { createMessages, type Prompt } from './prompt';
+import { createMessages, getMaxTextTokenCount, type Prompt } from './prompt';
 
 /** Thinking would use up the timeout. Ollama reads the first field; llama.cpp and vLLM the second. */
 const THINKING_DISABLED = {
@@ -16,7 +16,10 @@ const THINKING_DISABLED = {
   chat_template_kwargs: { enable_thinking: false },
 } as const;
 
-export interface ModelTask<Reply> {
+/** A server that drops a photo may leave a placeholder, such as `[img-0]`, in the prompt. */
+const MAX_PHOTO_PLACEHOLDER_TOKEN_COUNT = 8;
+
+interface ModelTask<Reply> {
   name: string;
   prompt: Prompt;
   /** Constrains generation. The model does not see it, so the prompt describes the fields. */
@@ -54,7 +57,9 @@ export class ModelClient {
       response_format: zodResponseFormat(task.generationSchema, task.name),
     };
     const completion = await this.createCompletion(task.prompt, parameters, signal);
-    return readReply(completion, task.replySchema);
+    const reply = readReply(completion, task.replySchema);
+    if (task.prompt.photos) await this.verifyPhotoTokens(task.prompt, completion, signal);
+    return reply;
   }
 
   /** Returns the number of tokens of `prompt` that reach the model. */
@@ -67,6 +72,27 @@ export class ModelClient {
     await this.callWithTimeout(signal, (callSignal) =>
       this.client.models.list({ signal: callSignal }),
     );
+  }
+
+  /**
+   * Rejects a reply that the model wrote without the photos, as it does after it was replaced by a
+   * text-only one. The text is counted exactly only when it could account for every token.
+   */
+  private async verifyPhotoTokens(
+    { photos = [], ...textPrompt }: Prompt,
+    completion: unknown,
+    signal: AbortSignal,
+  ): Promise<void> {
+    const tokenCount = readPromptTokenCount(completion);
+    if (tokenCount > getMaxTextTokenCount(textPrompt)) return;
+
+    const photoTokenCount = tokenCount - (await this.countPromptTokens(textPrompt, signal));
+    if (photoTokenCount <= photos.length * MAX_PHOTO_PLACEHOLDER_TOKEN_COUNT) {
+      throw createUnavailableError(
+        `The model ignores photos: ${photos.length} added ${photoTokenCount} tokens to a scan. ` +
+          'Set MODEL_NAME to a vision model.',
+      );
+    }
   }
 
   private createCompletion(

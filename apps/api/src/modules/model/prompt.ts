@@ -3,12 +3,20 @@ import type { ChatCompletionMessageParam } from 'openai/resources/chat/completio
 /** Model servers read text such as `<|im_end|>` and `[img-0]` as control tokens. */
 const CONTROL_TOKEN_DELIMITERS = /[<>[\]]/g;
 
+/** Subword tokenizers average about 4 on English; the margin also covers the chat template. */
+const MIN_CHARACTERS_PER_TOKEN = 2.5;
+
 export interface Prompt {
   /** Written by us; never contains text from a request. */
   instructions: string;
   /** Everything that comes from the request. The model receives it as JSON, in its own message. */
   data: Record<string, string | number | string[]>;
   photos?: Buffer[];
+}
+
+/** An upper bound. The request's data can be in any script, so it counts one token a byte. */
+export function getMaxTextTokenCount({ instructions, data }: Prompt): number {
+  return instructions.length / MIN_CHARACTERS_PER_TOKEN + Buffer.byteLength(JSON.stringify(data));
 }
 
 export function createMessages(prompt: Prompt): ChatCompletionMessageParam[] {
