@@ -8,6 +8,7 @@ interface StepProgressProps {
   stepCount: number;
 }
 
+/** As wide as its parent. In a row, give that parent `flex: 1`. */
 export function StepProgress({ stepIndex, stepCount }: StepProgressProps): ReactNode {
   const styles = useStyles();
   return (
@@ -25,7 +26,7 @@ export function StepProgress({ stepIndex, stepCount }: StepProgressProps): React
 }
 
 const useStyles = createStylesHook((colors) => ({
-  bar: { flexGrow: 1, flexDirection: 'row', gap: spacing.xs },
+  bar: { flexDirection: 'row', gap: spacing.xs },
   segment: { flex: 1, height: 6, borderRadius: radius.pill, backgroundColor: colors.cardBorder },
   reachedSegment: { backgroundColor: colors.primary },
 }));

@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { sizes, spacing } from '../theme/metrics';
 import type { TextVariant } from '../theme/typography';
+import { useIosLiveRegion } from './announcements';
 import { RoundButton } from './RoundButton';
 import { ThemedText } from './ThemedText';
 
@@ -25,6 +26,7 @@ export function Stepper({
   onChange,
   variant = 'heading',
 }: StepperProps): ReactNode {
+  useIosLiveRegion(String(value));
   return (
     <View style={styles.stepper}>
       <RoundButton
@@ -49,6 +51,12 @@ export function Stepper({
 }
 
 const styles = StyleSheet.create({
-  stepper: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
-  value: { flexGrow: 1, minWidth: sizes.chip, fontVariant: ['tabular-nums'] },
+  stepper: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: spacing.xs,
+  },
+  // No flexGrow: in Yoga it makes the stepper as wide as a row that contains it.
+  value: { minWidth: sizes.chip, fontVariant: ['tabular-nums'] },
 });

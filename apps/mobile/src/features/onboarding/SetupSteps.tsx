@@ -1,7 +1,9 @@
+import { Stack } from 'expo-router';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
-import { useEffect, useState, type ReactNode } from 'react';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { ActionButton } from '../../components/ActionButton';
+import { useAnnouncement } from '../../components/announcements';
 import { SETUP_QUESTIONS } from '../../components/profile/setup-questions';
 import { RoundButton } from '../../components/RoundButton';
 import { ScreenLayout } from '../../components/ScreenLayout';
@@ -46,7 +48,7 @@ export function SetupSteps({ answers, onChange, onExit, onFinished }: SetupSteps
   }
 
   useBackButton(goBack);
-  useEffect(() => AccessibilityInfo.announceForAccessibility(title), [title]);
+  useAnnouncement(title);
 
   return (
     <ScreenLayout
@@ -54,7 +56,9 @@ export function SetupSteps({ answers, onChange, onExit, onFinished }: SetupSteps
       header={
         <View style={styles.header}>
           <RoundButton label="Back" icon={ChevronLeft} onPress={goBack} />
-          <StepProgress stepIndex={stepIndex} stepCount={STEP_COUNT} />
+          <View style={styles.progress}>
+            <StepProgress stepIndex={stepIndex} stepCount={STEP_COUNT} />
+          </View>
           <ThemedText aria-hidden variant="secondary" tone="neutral">
             {stepIndex + 1}/{STEP_COUNT}
           </ThemedText>
@@ -68,6 +72,8 @@ export function SetupSteps({ answers, onChange, onExit, onFinished }: SetupSteps
         )
       }
     >
+      {/* On iOS a swipe back would leave the screen, with the answers of all earlier steps. */}
+      <Stack.Screen options={{ gestureEnabled: stepIndex === 0 }} />
       <View style={styles.titles}>
         <ThemedText role="heading" variant="title">
           {title}
@@ -88,5 +94,6 @@ export function SetupSteps({ answers, onChange, onExit, onFinished }: SetupSteps
 
 const styles = StyleSheet.create({
   header: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  progress: { flex: 1 },
   titles: { gap: spacing.xs, marginTop: spacing.md, marginBottom: spacing.sm },
 });
