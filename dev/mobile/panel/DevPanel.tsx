@@ -3,7 +3,7 @@ import { useState, type ReactNode } from 'react';
 import { ActionButton } from '../../../apps/mobile/src/components/ActionButton';
 import { ChipRow, ChoiceChip } from '../../../apps/mobile/src/components/ChoiceChip';
 import { SectionTitle } from '../../../apps/mobile/src/components/SectionTitle';
-import { Sheet } from '../../../apps/mobile/src/components/Sheet';
+import { SheetModal } from '../../../apps/mobile/src/components/Sheet';
 import { formatDate } from '../../../apps/mobile/src/domain/dates';
 import { formatCount } from '../../../apps/mobile/src/domain/wording';
 import { useAction, useAppState } from '../../../apps/mobile/src/store/hooks';
@@ -33,7 +33,7 @@ export function DevPanel({ controls, services, onClose }: DevPanelProps): ReactN
   const loadDemoData = useAction(controls.loadDemoData);
 
   return (
-    <Sheet
+    <SheetModal
       title="Dev panel"
       subtitle={`Today is ${formatDate(today, 'EEEE d MMMM')}`}
       onClose={onClose}
@@ -72,6 +72,6 @@ export function DevPanel({ controls, services, onClose }: DevPanelProps): ReactN
       />
       <WidgetPreview onOpen={onClose} />
       <PendingNotifications onOpen={onClose} />
-    </Sheet>
+    </SheetModal>
   );
 }

@@ -10,8 +10,8 @@ interface ProgressRingProps extends PropsWithChildren {
   size: number;
   strokeWidth: number;
   tone: ToneName;
-  /** What a screen reader says in place of the ring and its content. */
-  label: string;
+  /** What a screen reader says in place of the ring. Undefined inside a labelled control. */
+  label: string | undefined;
 }
 
 export function ProgressRing({
@@ -27,9 +27,7 @@ export function ProgressRing({
   const circumference = 2 * Math.PI * circle.r;
   return (
     <View
-      accessible
-      role="img"
-      aria-label={label}
+      {...(label !== undefined && { accessible: true, role: 'img', 'aria-label': label })}
       style={[styles.ring, { width: size, height: size }]}
     >
       <View style={styles.circles}>

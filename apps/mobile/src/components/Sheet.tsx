@@ -1,3 +1,4 @@
+import { useIsFocused } from 'expo-router';
 import X from 'lucide-react-native/icons/x';
 import { useState, type PropsWithChildren, type ReactNode } from 'react';
 import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
@@ -22,7 +23,13 @@ interface SheetProps extends PropsWithChildren {
 }
 
 /** A bottom sheet that is open while it is mounted. iOS presents one modal at a time. */
-export function Sheet({
+export function Sheet(props: SheetProps): ReactNode {
+  // A modal would stay on top of the screen that a notification or a link opens.
+  return useIsFocused() && <SheetModal {...props} />;
+}
+
+/** A sheet that belongs to no screen. */
+export function SheetModal({
   title,
   subtitle,
   onClose,

@@ -1,9 +1,10 @@
 import type { LucideIcon } from 'lucide-react-native';
 import { useState, type ReactNode, type Ref } from 'react';
-import { TextInput, View, type TextInputProps } from 'react-native';
+import { Platform, TextInput, View, type TextInputProps } from 'react-native';
 import { createStylesHook, useColors } from '../theme/hooks';
 import { radius, sizes, spacing } from '../theme/metrics';
 import { maxFontScales, typography } from '../theme/typography';
+import { useIosLiveRegion } from './announcements';
 import { ThemedText } from './ThemedText';
 
 interface TextFieldProps extends Omit<TextInputProps, 'style'> {
@@ -33,6 +34,7 @@ export function TextField({
   const colors = useColors();
   const [isFocused, setIsFocused] = useState(false);
   const message = error ?? hint;
+  useIosLiveRegion(error);
   return (
     <View style={styles.field}>
       {!isLabelHidden && <ThemedText variant="secondaryStrong">{label}</ThemedText>}
@@ -44,6 +46,9 @@ export function TextField({
           aria-label={label}
           placeholderTextColor={colors.secondaryText}
           cursorColor={colors.primary}
+          selectionHandleColor={colors.primary}
+          // iOS takes the caret's colour from this. Android paints it, opaque, behind the text.
+          selectionColor={Platform.OS === 'ios' ? colors.primary : colors.tones.primary.container}
           maxFontSizeMultiplier={maxFontScales.body}
           onFocus={(event) => {
             setIsFocused(true);

@@ -1,6 +1,7 @@
 import { DarkTheme, DefaultTheme, Stack, ThemeProvider } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import type { ReactNode } from 'react';
+import { DialogBackground } from '../components/DialogBackground';
 import { useAppState } from '../store/hooks';
 import { useColors, useIsDarkTheme } from '../theme/hooks';
 
@@ -11,14 +12,16 @@ export function RootLayout(): ReactNode {
   return (
     <ThemeProvider value={{ ...baseTheme, colors: { ...baseTheme.colors, background } }}>
       <StatusBar style="auto" />
-      <Stack screenOptions={{ headerShown: false, animation: 'fade' }}>
-        <Stack.Protected guard={hasProfile}>
-          <Stack.Screen name="(main)" />
-        </Stack.Protected>
-        <Stack.Protected guard={!hasProfile}>
-          <Stack.Screen name="onboarding" />
-        </Stack.Protected>
-      </Stack>
+      <DialogBackground>
+        <Stack screenOptions={{ headerShown: false, animation: 'fade' }}>
+          <Stack.Protected guard={hasProfile}>
+            <Stack.Screen name="(main)" />
+          </Stack.Protected>
+          <Stack.Protected guard={!hasProfile}>
+            <Stack.Screen name="onboarding" />
+          </Stack.Protected>
+        </Stack>
+      </DialogBackground>
     </ThemeProvider>
   );
 }

@@ -4,7 +4,7 @@ import House from 'lucide-react-native/icons/house';
 import Settings from 'lucide-react-native/icons/settings';
 import ShoppingBasket from 'lucide-react-native/icons/shopping-basket';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { Platform, View, type ViewProps } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { ThemedText } from '../components/ThemedText';
 import { Touchable } from '../components/Touchable';
@@ -20,6 +20,10 @@ const TABS = [
   { routeName: 'settings', label: 'Settings', icon: Settings },
 ];
 
+// iOS has no trait for `tablist` or `tab`. VoiceOver identifies tabs by their parent's trait.
+const TAB_LIST_PROPS: ViewProps =
+  Platform.OS === 'ios' ? { accessibilityRole: 'tabbar' } : { role: 'tablist' };
+
 interface TabBarProps {
   selectedRouteName: string | undefined;
   onSelect(routeName: string): void;
@@ -31,7 +35,7 @@ export function TabBar({ selectedRouteName, onSelect }: TabBarProps): ReactNode 
   const insets = useSafeAreaInsets();
   return (
     <View style={[styles.bar, { paddingBottom: insets.bottom }]}>
-      <View role="tablist" style={styles.tabs}>
+      <View {...TAB_LIST_PROPS} style={styles.tabs}>
         {TABS.map(({ routeName, label, icon: Icon }) => {
           const isSelected = routeName === selectedRouteName;
           const tone = isSelected ? 'primary' : 'neutral';
@@ -41,6 +45,9 @@ export function TabBar({ selectedRouteName, onSelect }: TabBarProps): ReactNode 
               role="tab"
               label={label}
               aria-selected={isSelected}
+              // The label hardly scales, so iOS enlarges it during a long press.
+              accessibilityShowsLargeContentViewer
+              accessibilityLargeContentTitle={label}
               onPress={() => onSelect(routeName)}
               style={styles.tab}
             >

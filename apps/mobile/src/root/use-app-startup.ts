@@ -36,18 +36,20 @@ export function useAppStartup(services: Services): StartupOutcome & { retry(): v
   const [outcome, setOutcome] = useState<StartupOutcome>({});
 
   const startApp = useCallback(() => {
-    void createAppContext(services)
-      .then(
-        (context) => setOutcome({ context }),
-        (error: unknown) => {
-          console.error(error);
-          setOutcome({ error });
-        },
-      )
-      .finally(hideSplashScreen);
+    void createAppContext(services).then(
+      (context) => setOutcome({ context }),
+      (error: unknown) => {
+        console.error(error);
+        setOutcome({ error });
+      },
+    );
   }, [services]);
 
   useEffect(startApp, [startApp]);
+  // In an effect, so that the splash screen covers the first render.
+  useEffect(() => {
+    if (outcome.context || outcome.error !== undefined) hideSplashScreen();
+  }, [outcome]);
   useEffect(() => outcome.context && startSubscribers(outcome.context), [outcome.context]);
 
   return {

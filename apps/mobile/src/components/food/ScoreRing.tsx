@@ -22,7 +22,8 @@ export function ScoreRing({ score, tone, isLarge }: ScoreRingProps): ReactNode {
       size={isLarge ? 64 : 40}
       strokeWidth={isLarge ? 6 : 4}
       tone={tone}
-      label={describeScore(score)}
+      // A small ring is in a row whose label has the score. TalkBack would stop on both.
+      label={isLarge ? describeScore(score) : undefined}
     >
       <ThemedText
         variant={isLarge ? 'heading' : 'label'}

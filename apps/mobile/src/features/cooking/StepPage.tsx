@@ -1,8 +1,9 @@
 import { findDuration } from '@crisper/shared';
-import { useEffect, type ReactNode } from 'react';
-import { AccessibilityInfo, ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
+import type { ReactNode } from 'react';
+import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { FadeIn } from 'react-native-reanimated';
+import { useAnnouncement } from '../../components/announcements';
 import { NotificationsOffCallout } from '../../components/NotificationsOffCallout';
 import { layoutStyles } from '../../components/ScreenLayout';
 import { ThemedText } from '../../components/ThemedText';
@@ -53,8 +54,7 @@ export function StepPage({ session, onSelectStep }: StepPageProps): ReactNode {
   const timer = findStepTimer(session, stepIndex);
 
   // A screen reader's focus stays on Next, so it would not read the new step by itself.
-  const announcement = `${formatStepPosition(session)}. ${text}`;
-  useEffect(() => AccessibilityInfo.announceForAccessibility(announcement), [announcement]);
+  useAnnouncement(`${formatStepPosition(session)}. ${text}`);
 
   const swipe = Gesture.Pan()
     .withTestId('step-swipe')

@@ -1,8 +1,9 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import ScanSearch from 'lucide-react-native/icons/scan-search';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
-import { useEffect, type ReactNode } from 'react';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useAnnouncement } from '../../../components/announcements';
 import { navigateBack } from '../../../components/navigation';
 import type { ScanOutcome } from '../../../store/scans/scan-outcome';
 import { darkColors } from '../../../theme/colors';
@@ -24,9 +25,7 @@ export function AnalysisFailure({ message, outcome, onRetake }: AnalysisFailureP
   const OtherIcon = outcome === 'offline' ? WifiOff : CircleAlert;
   const Icon = needsNewPhotos ? ScanSearch : OtherIcon;
 
-  useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(message);
-  }, [message]);
+  useAnnouncement(message);
 
   return (
     <View style={styles.card}>

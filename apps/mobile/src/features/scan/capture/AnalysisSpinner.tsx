@@ -1,6 +1,7 @@
 import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
 import { ActivityIndicator, ScrollView, StyleSheet, View } from 'react-native';
 import Spinner from 'react-native-loading-spinner-overlay';
+import { useIosLiveRegion } from '../../../components/announcements';
 import { Pip } from '../../../components/Pip';
 import { darkColors } from '../../../theme/colors';
 import { radius, spacing } from '../../../theme/metrics';
@@ -16,6 +17,10 @@ interface AnalysisSpinnerProps {
 
 function ProgressCard({ onCancel }: AnalysisSpinnerProps): ReactNode {
   const [isLongWait, setIsLongWait] = useState(false);
+  const message = isLongWait
+    ? 'Still looking. A full shelf takes a little longer.'
+    : 'Pip is naming each item and checking how fresh it is.';
+  useIosLiveRegion(message);
 
   useEffect(() => {
     const timeoutId = setTimeout(() => setIsLongWait(true), LONG_WAIT_MS);
@@ -34,9 +39,7 @@ function ProgressCard({ onCancel }: AnalysisSpinnerProps): ReactNode {
           Looking at your food…
         </DarkText>
         <DarkText aria-live="polite" variant="secondary" color={darkColors.secondaryText} isCentred>
-          {isLongWait
-            ? 'Still looking. A full shelf takes a little longer.'
-            : 'Pip is naming each item and checking how fresh it is.'}
+          {message}
         </DarkText>
         <ActivityIndicator
           aria-label="Analysing"

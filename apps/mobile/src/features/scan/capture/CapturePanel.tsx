@@ -51,7 +51,7 @@ export function CapturePanel({ session, isCameraReady, onCapture }: CapturePanel
       label={scan?.errorMessage ? 'Retry' : 'Analyse'}
       isPrimary
       isDisabled={!scan || activity !== 'idle'}
-      onPress={session.analyse}
+      onPress={session.startAnalysis}
     />
   );
   return (

@@ -60,9 +60,7 @@ export function FramingGuide({ hint }: { hint: string }): ReactNode {
 const styles = StyleSheet.create({
   guide: { flex: 1, gap: spacing.sm, paddingHorizontal: spacing.sm, paddingTop: spacing.sm },
   frame: { flex: 1, minHeight: 2 * sizes.chip },
-  corner: {
-    position: 'absolute',
-  },
+  corner: { position: 'absolute' },
   hint: {
     alignSelf: 'center',
     paddingHorizontal: spacing.md,

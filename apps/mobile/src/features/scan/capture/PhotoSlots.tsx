@@ -3,6 +3,7 @@ import { Image } from 'expo-image';
 import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { useIosLiveRegion } from '../../../components/announcements';
 import { Touchable } from '../../../components/Touchable';
 import { useServices } from '../../../store/hooks';
 import { darkColors, photoOverlayColors } from '../../../theme/colors';
@@ -18,6 +19,11 @@ export function PhotoSlots({ session }: { session: ScanSession }): ReactNode {
   const { photoStorage } = useServices();
   const isStacked = useIsStacked();
   const photoPaths = session.scan?.photoPaths ?? [];
+  const countText =
+    photoPaths.length === 0
+      ? `Up to ${MAX_PHOTO_COUNT} photos`
+      : `${photoPaths.length} of ${MAX_PHOTO_COUNT} photos`;
+  useIosLiveRegion(countText);
 
   function renderSlot(index: number): ReactNode {
     const path = photoPaths[index];
@@ -55,9 +61,7 @@ export function PhotoSlots({ session }: { session: ScanSession }): ReactNode {
 
           style={styles.count}
         >
-          {photoPaths.length === 0
-            ? `Up to ${MAX_PHOTO_COUNT} photos`
-            : `${photoPaths.length} of ${MAX_PHOTO_COUNT} photos`}
+          {countText}
         </DarkText>
       )}
     </View>

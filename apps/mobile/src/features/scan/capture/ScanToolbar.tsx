@@ -62,7 +62,6 @@ function AreaSelector({ session }: { session: ScanSession }): ReactNode {
               color={isSelected ? darkColors.background : photoOverlayColors.foreground}
               numberOfLines={1}
             >
-              {' '}
               {visibleLabels[area]}
             </DarkText>
           </Touchable>

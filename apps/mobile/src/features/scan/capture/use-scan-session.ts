@@ -30,7 +30,7 @@ export interface ScanSession {
   importPhotos(): void;
   removePhoto(path: string): void;
   removeAllPhotos(): void;
-  analyse(): void;
+  startAnalysis(): void;
   cancelAnalysis(): void;
 }
 
@@ -70,7 +70,7 @@ export function useScanSession(): ScanSession {
     setActivity('idle');
   }
 
-  async function analyse(): Promise<void> {
+  async function analysePhotos(): Promise<void> {
     const result = await actions.upload(scanId);
     if (!result.ok) return;
     setLastOutcome(result.value);
@@ -92,7 +92,7 @@ export function useScanSession(): ScanSession {
     importPhotos: () => runActivity('adding_photo', () => actions.import(draft)),
     removePhoto: (path) => actions.removePhoto(scanId, path),
     removeAllPhotos: () => actions.removeScan(scanId),
-    analyse: () => runActivity('analysing', analyse),
+    startAnalysis: () => runActivity('analysing', analysePhotos),
     cancelAnalysis: () => cancelRequest(context, scanId),
   };
 }

@@ -58,19 +58,19 @@ export function ReviewEditor({
   const title = isStacked ? itemCount : `${itemCount} found`;
   const closeSheet = (): void => setOpenSheet(undefined);
 
-  function select(reviewItemId: string): void {
+  function selectRow(reviewItemId: string): void {
     setSelectedId(reviewItemId);
     const index = photos.findIndex(({ marks }) => marks.some(({ id }) => id === reviewItemId));
     if (index >= 0) setPhotoIndex(index);
   }
 
   function correctRow(reviewItemId: string): void {
-    select(reviewItemId);
+    selectRow(reviewItemId);
     setOpenSheet('correct');
   }
 
   function revealRow(reviewItemId: string): void {
-    select(reviewItemId);
+    selectRow(reviewItemId);
     closeSheet();
     // A row that was just added is not in `rows` yet, and goes to the top.
     const rowIndex = rows.findIndex(({ reviewItem }) => reviewItem.id === reviewItemId);
