@@ -1,9 +1,17 @@
 import { describe, expect, it } from 'vitest';
 import { createFoodItem } from '../../../../dev/fixtures/records';
-import { TEST_TIME } from '../../../../dev/fixtures/time';
+import { DAY_MS, TEST_TIME } from '../../../../dev/fixtures/time';
 import { createTestContext } from '../../../../dev/testing/create-test-context';
 import { findItem, updateItem } from '../database/repositories/items';
-import { addItem, freezeItem, renameItem, resolveItems, setDaysLeft, thawItem } from './items';
+import {
+  addItem,
+  freezeItem,
+  putBackItem,
+  renameItem,
+  resolveItems,
+  setDaysLeft,
+  thawItem,
+} from './items';
 import { undoNotice } from './notices';
 
 async function createContextWithItem(overrides) {
@@ -164,6 +172,11 @@ describe('Undo', () => {
   it.each([
     ['edited days', {}, (context, itemId) => setDaysLeft(context, itemId, 10)],
     ['a rename', {}, (context, itemId) => renameItem(context, itemId, 'Chicken')],
+    [
+      'Put back',
+      { status: 'used', resolvedAt: TEST_TIME - DAY_MS, usedInCookingMode: true },
+      putBackItem,
+    ],
     ['a thaw', { frozenAt: TEST_TIME }, (context, itemId) => thawItem(context, itemId, 1)],
   ])('reverts %s, after a double tap too', async (_title, fields, changeItem) => {
     const { context, item, loadItem } = await createContextWithItem(fields);

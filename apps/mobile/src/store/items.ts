@@ -9,7 +9,12 @@ import {
 import { addCalendarDays, type Moment } from '../domain/dates';
 import { createItem } from '../domain/items/create-item';
 import { getDaysLeft } from '../domain/items/expiry';
-import { isFrozen, type FoodItem, type ResolvedStatus } from '../domain/items/food-item';
+import {
+  isFrozen,
+  REACTIVATION_CHANGES,
+  type FoodItem,
+  type ResolvedStatus,
+} from '../domain/items/food-item';
 import { canFreeze, getFreezeChanges, getThawChanges } from '../domain/items/freezer';
 import { getRenameChanges } from '../domain/items/rename';
 import { capitalize, describeItems, formatDaysLeft } from '../domain/wording';
@@ -59,13 +64,8 @@ export async function resolveItems(
   });
 }
 
-export async function putBackItem(context: AppContext, item: FoodItem): Promise<void> {
-  await commit(context, (connection) => reactivateItems(connection, [item.id]));
-  showNotice(context, { message: `${capitalize(item.name)} put back` });
-}
-
 /**
- * Changes an active item, and offers an Undo that restores only the changed fields. Nothing happens
+ * Changes an item, and offers an Undo that restores only the changed fields. Nothing happens
  * when `getChanges` returns undefined or changes no value, as on the second tap of a double tap.
  */
 async function changeItem(
@@ -76,7 +76,7 @@ async function changeItem(
 ): Promise<void> {
   const change = await commit(context, async (connection, moment) => {
     const item = await findItem(connection, itemId);
-    if (item?.status !== 'active') return undefined;
+    if (!item) return undefined;
     const changedItem = { ...item, ...getChanges(item, moment) };
     const previousFields = Object.entries(item).filter(
       ([key, value]) => value !== changedItem[key as keyof FoodItem],
@@ -94,6 +94,16 @@ async function changeItem(
     message: change.message,
     undo: () => commit(context, (connection) => updateItem(connection, itemId, previousValues)),
   });
+}
+
+/** Undo restores the original outcome and its date, and so the streak and the FreshScore. */
+export function putBackItem(context: AppContext, itemId: string): Promise<void> {
+  return changeItem(
+    context,
+    itemId,
+    () => REACTIVATION_CHANGES,
+    (name) => `${name} put back`,
+  );
 }
 
 export function setDaysLeft(context: AppContext, itemId: string, daysLeft: number): Promise<void> {

@@ -1,6 +1,11 @@
 import { and, desc, eq, gte, inArray, isNotNull, lt } from 'drizzle-orm/sql';
 import type { Timestamp } from '../../domain/dates';
-import type { FoodItem, ItemObservation, ResolvedStatus } from '../../domain/items/food-item';
+import {
+  REACTIVATION_CHANGES,
+  type FoodItem,
+  type ItemObservation,
+  type ResolvedStatus,
+} from '../../domain/items/food-item';
 import type { Connection } from '../database';
 import { foodItems, itemObservations } from '../schema';
 
@@ -69,7 +74,7 @@ export function resolveActiveItems(
 export async function reactivateItems(connection: Connection, itemIds: string[]): Promise<void> {
   await connection
     .update(foodItems)
-    .set({ status: 'active', resolvedAt: null, usedInCookingMode: false })
+    .set(REACTIVATION_CHANGES)
     .where(inArray(foodItems.id, itemIds));
 }
 

@@ -55,8 +55,19 @@ export interface ItemObservation {
   observedAt: Timestamp;
 }
 
+export const REACTIVATION_CHANGES: Partial<FoodItem> = {
+  status: 'active',
+  resolvedAt: null,
+  usedInCookingMode: false,
+};
+
 export function isFrozen(item: FoodItem): boolean {
   return item.frozenAt !== null;
+}
+
+/** Active and not frozen, in either storage area. */
+export function isInFridge(item: FoodItem): boolean {
+  return item.status === 'active' && !isFrozen(item);
 }
 
 export function getHistoryStart({ today, timeZone }: Moment): Timestamp {

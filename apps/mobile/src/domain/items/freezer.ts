@@ -1,13 +1,13 @@
 import { findCatalogEntry } from '@crisper/shared';
 import { addCalendarDays, type LocalDate, type Moment } from '../dates';
-import { isFrozen, type FoodItem } from './food-item';
+import { isInFridge, type FoodItem } from './food-item';
 
 const DEFAULT_FROZEN_DAYS = 90;
 export const DEFAULT_THAWED_DAYS = 1;
 
 export function canFreeze(item: FoodItem, today: LocalDate): boolean {
   return (
-    !isFrozen(item) &&
+    isInFridge(item) &&
     today <= item.estimatedExpiry &&
     findCatalogEntry(item.name)?.frozenDays !== 'not_recommended'
   );

@@ -1,7 +1,7 @@
 import { MAX_RECIPE_ITEM_COUNT, type DietaryRestrictions } from '@crisper/shared';
 import type { LocalDate } from '../dates';
 import { sortByUrgency } from '../items/expiry';
-import { isFrozen, type FoodItem } from '../items/food-item';
+import { isFrozen, isInFridge, type FoodItem } from '../items/food-item';
 import { findExclusion, listCautions } from './item-concerns';
 
 interface PickOptions {
@@ -28,7 +28,7 @@ export function listUsableItems({ activeItems, restrictions, today }: PickOption
   const items = sortByUrgency(activeItems, today).filter(
     (item) => !findExclusion(item, restrictions, today),
   );
-  return [...items.filter((item) => !isFrozen(item)), ...items.filter(isFrozen)];
+  return [...items.filter(isInFridge), ...items.filter(isFrozen)];
 }
 
 function removeRepeatedFoods(items: FoodItem[]): FoodItem[] {

@@ -2,7 +2,7 @@ import { normalizeFoodName } from '@crisper/shared';
 import { toLocalDate, type LocalDate, type Moment, type Timestamp } from '../dates';
 import { createItem } from '../items/create-item';
 import { getDaysLeft, sortByUrgency } from '../items/expiry';
-import { isFrozen, type FoodItem } from '../items/food-item';
+import { isInFridge, type FoodItem } from '../items/food-item';
 import { getEstimate, getRescannedExpiry, type Estimate } from './estimate';
 import { isAfterPhotos, matchItems, type ScanTime, type Sighting } from './match-items';
 import type { ReviewItem, Scan, UnseenDecision } from './scan';
@@ -41,10 +41,6 @@ interface Inventory {
   items: FoodItem[];
   /** When each normalized name was last checked off the grocery list. */
   checkOffTimes: ReadonlyMap<string, Timestamp>;
-}
-
-export function isInFridge(item: FoodItem): boolean {
-  return item.status === 'active' && !isFrozen(item);
 }
 
 function createSightedItem(

@@ -1,5 +1,5 @@
-import type { FoodItem, ItemObservation } from '../items/food-item';
-import { isInFridge, type ScanReview } from './review';
+import { isInFridge, type FoodItem, type ItemObservation } from '../items/food-item';
+import type { ScanReview } from './review';
 import { collectCropPaths, listScanFilePaths, type Scan, type UnseenDecision } from './scan';
 
 /** Everything that confirming a review writes and deletes. */

@@ -1,7 +1,7 @@
 import { MAX_SCORE } from '@crisper/shared';
 import type { LocalDate } from '../dates';
 import { sortByUrgency } from '../items/expiry';
-import { isFrozen, type FoodItem } from '../items/food-item';
+import { isInFridge, type FoodItem } from '../items/food-item';
 
 /** All that a widget knows while the app is closed, most urgent first. */
 export type WidgetSnapshot = Pick<FoodItem, 'id' | 'name' | 'estimatedExpiry' | 'freshnessScore'>[];
@@ -11,10 +11,10 @@ export type WidgetSnapshot = Pick<FoodItem, 'id' | 'name' | 'estimatedExpiry' | 
  * reaches 0 days with a lower score than every item before it.
  */
 export function createWidgetSnapshot(activeItems: FoodItem[], today: LocalDate): WidgetSnapshot {
-  const unfrozenItems = activeItems.filter((item) => !isFrozen(item));
+  const fridgeItems = activeItems.filter(isInFridge);
   const snapshot: WidgetSnapshot = [];
   let lowestScore = Infinity;
-  for (const { id, name, estimatedExpiry, freshnessScore } of sortByUrgency(unfrozenItems, today)) {
+  for (const { id, name, estimatedExpiry, freshnessScore } of sortByUrgency(fridgeItems, today)) {
     const score = freshnessScore ?? MAX_SCORE;
     if (score < lowestScore) snapshot.push({ id, name, estimatedExpiry, freshnessScore });
     lowestScore = Math.min(lowestScore, score);

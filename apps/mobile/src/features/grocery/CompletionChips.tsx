@@ -1,12 +1,12 @@
 import { useMemo, type ReactNode } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { ChoiceChip } from '../../components/ChoiceChip';
+import { useDeferredAction } from '../../components/use-deferred-action';
 import { findCompletions, listCandidates, type KnownName } from '../../domain/grocery/completions';
 import { loadPastNames } from '../../store/grocery/queries';
 import { useQuery } from '../../store/use-query';
 import { spacing } from '../../theme/metrics';
 import { getEntryIllustration } from './get-entry-illustration';
-import { useDeferredAction } from './use-deferred-action';
 
 interface CompletionChipProps {
   name: string;

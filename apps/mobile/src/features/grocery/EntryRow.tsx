@@ -8,6 +8,7 @@ import { Illustration } from '../../components/Illustration';
 import { SwipeableRow } from '../../components/SwipeableRow';
 import { ThemedText } from '../../components/ThemedText';
 import { Touchable } from '../../components/Touchable';
+import { useDeferredAction } from '../../components/use-deferred-action';
 import type { GroceryEntry } from '../../domain/grocery/grocery-entry';
 import { formatEntry } from '../../domain/grocery/grocery-list';
 import { capitalize } from '../../domain/wording';
@@ -16,7 +17,6 @@ import { useAction } from '../../store/hooks';
 import { useColors, useIsStacked } from '../../theme/hooks';
 import { sizes, spacing } from '../../theme/metrics';
 import { getEntryIllustration } from './get-entry-illustration';
-import { useDeferredAction } from './use-deferred-action';
 
 interface EntryRowProps {
   entry: GroceryEntry;

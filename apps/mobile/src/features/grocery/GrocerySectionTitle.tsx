@@ -1,12 +1,12 @@
 import type { ReactNode } from 'react';
 import { ActionButton } from '../../components/ActionButton';
 import { SectionTitle } from '../../components/SectionTitle';
+import { useDeferredAction } from '../../components/use-deferred-action';
 import type { GroceryList } from '../../domain/grocery/grocery-list';
 import { addGroceryEntries } from '../../store/grocery/add-entries';
 import { clearBought } from '../../store/grocery/entries';
 import { useAction } from '../../store/hooks';
 import type { SectionName } from './grocery-rows';
-import { useDeferredAction } from './use-deferred-action';
 
 const SECTION_TITLES: Record<SectionName, string> = {
   toBuy: 'To buy',

@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { Illustration } from '../../components/Illustration';
 import { RoundButton } from '../../components/RoundButton';
 import { ThemedText } from '../../components/ThemedText';
+import { useDeferredAction } from '../../components/use-deferred-action';
 import type { Suggestion } from '../../domain/grocery/suggestions';
 import { capitalize } from '../../domain/wording';
 import { addGroceryEntries, dismissSuggestion } from '../../store/grocery/add-entries';
@@ -12,7 +13,6 @@ import { useAction } from '../../store/hooks';
 import { useIsStacked } from '../../theme/hooks';
 import { DISABLED_OPACITY, spacing } from '../../theme/metrics';
 import { getEntryIllustration } from './get-entry-illustration';
-import { useDeferredAction } from './use-deferred-action';
 
 const SOURCE_LABELS: Record<Suggestion['source'], string> = {
   replace: 'Replace',

@@ -13,9 +13,8 @@ import {
   pressControl,
   renderApp,
 } from '../../../../../dev/testing/render-app';
+import { DOUBLE_TAP_MS } from '../../components/use-deferred-action';
 import { scanFoods } from '../../../../../dev/testing/scan-foods';
-
-const ROW_DELAY_MS = 300;
 
 function renderEntries(...entries) {
   return renderApp({ groceryEntries: entries.map(createGroceryEntry) }, '/grocery');
@@ -34,7 +33,7 @@ async function addByHand(name) {
 
 async function pressRowControl(app, name, role) {
   await pressControl(name, role);
-  await advanceTime(app, ROW_DELAY_MS);
+  await advanceTime(app, DOUBLE_TAP_MS);
 }
 
 const queryEntry = (name) => screen.queryByRole('checkbox', { name, checked: false });
@@ -132,7 +131,7 @@ describe('an entry', () => {
 
     await pressControl('Bread', 'checkbox');
     await pressRowControl(app, 'Bread', 'checkbox');
-    await advanceTime(app, ROW_DELAY_MS);
+    await advanceTime(app, DOUBLE_TAP_MS);
 
     expect(screen.getByText('All bought')).toBeOnTheScreen();
   });

@@ -27,15 +27,15 @@ function renderFridge(records = {}) {
   });
 }
 
-/** The names of the item rows, from top to bottom. */
+/** The names of the item rows, from top to bottom. A query by role is too slow for 500 rows. */
 function listItemNames() {
   return screen
-    .queryAllByRole('button', { name: /^\w+, \d+ days? left/ })
+    .queryAllByLabelText(/^\w+, \d+ days? left/)
     .map((row) => row.props.accessibilityLabel.split(',')[0]);
 }
 
 async function runRowAction(name, actionName) {
-  fireEvent(screen.getByRole('button', { name }), 'accessibilityAction', {
+  fireEvent(screen.getByLabelText(name), 'accessibilityAction', {
     nativeEvent: { actionName },
   });
   await flushUpdates();
@@ -158,7 +158,7 @@ describe('marking items', () => {
 
   it('marks a whole group at once', async () => {
     const foodItems = [0, 1, 5].map((daysLeft) =>
-      createFoodItem({ name: `Food ${daysLeft}`, daysLeft }),
+      createFoodItem({ name: `Food${daysLeft}`, daysLeft }),
     );
     await renderApp({ foodItems });
     await pressControl('Select');
@@ -166,7 +166,7 @@ describe('marking items', () => {
 
     await pressControl('Mark discarded');
 
-    expect(listItemNames()).toEqual(['Food 5']);
+    expect(listItemNames()).toEqual(['Food5']);
   });
 
   it('says that the phone is full when the write fails', async () => {
@@ -225,6 +225,7 @@ it('renders no other row again when one of 500 items is marked', async () => {
 
   await runRowAction(/^Food1,/, 'used');
 
+  expect(visiblePaths).toContain('2.jpg');
   expect(getUri.mock.calls.filter(([path]) => visiblePaths.includes(path))).toEqual([]);
 });
 

@@ -5,6 +5,7 @@ import { ActionButton } from '../../components/ActionButton';
 import { FoodThumbnail } from '../../components/food/FoodThumbnail';
 import { ThemedText } from '../../components/ThemedText';
 import { Touchable } from '../../components/Touchable';
+import { useDeferredAction } from '../../components/use-deferred-action';
 import { toLocalDate } from '../../domain/dates';
 import type { FoodItem } from '../../domain/items/food-item';
 import { capitalize, formatPastDate } from '../../domain/wording';
@@ -17,6 +18,7 @@ export function HistoryRow({ item }: { item: FoodItem }): ReactNode {
   const today = useAppState((state) => state.today);
   const timeZone = useAppState((state) => state.timeZone);
   const putBack = useAction(putBackItem);
+  const { isPending, deferAction } = useDeferredAction(item.id);
   const isStacked = useIsStacked();
   const resolvedDate = item.resolvedAt === null ? today : toLocalDate(item.resolvedAt, timeZone);
   const outcome = `${capitalize(item.status)} ${formatPastDate(resolvedDate, today)}`;
@@ -42,7 +44,8 @@ export function HistoryRow({ item }: { item: FoodItem }): ReactNode {
         accessibilityLabel={`Put back ${item.name}`}
         variant="tonal"
         isSmall
-        onPress={() => putBack(item)}
+        isDisabled={isPending}
+        onPress={() => deferAction(() => putBack(item.id))}
       />
     </View>
   );

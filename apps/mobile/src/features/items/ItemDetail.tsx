@@ -8,6 +8,7 @@ import { Footnote } from '../../components/Footnote';
 import { navigateBack } from '../../components/navigation';
 import { layoutStyles, ScreenLayout } from '../../components/ScreenLayout';
 import { getItemGroup } from '../../domain/items/expiry';
+import { isInFridge } from '../../domain/items/food-item';
 import { useAction, useAppState } from '../../store/hooks';
 import type { ItemDetails } from '../../store/item-queries';
 import { putBackItem } from '../../store/items';
@@ -43,7 +44,7 @@ export function ItemDetail({ item, observations }: ItemDetails): ReactNode {
         isActive ? (
           <ResolveButtons itemIds={[item.id]} onResolved={navigateBack} />
         ) : (
-          <ActionButton label="Put back" icon={Undo2} onPress={() => putBack(item)} />
+          <ActionButton label="Put back" icon={Undo2} onPress={() => putBack(item.id)} />
         )
       }
     >
@@ -59,7 +60,11 @@ export function ItemDetail({ item, observations }: ItemDetails): ReactNode {
             <ItemFacts item={item} tone={tone} />
             {isActive && <ItemShortcuts item={item} onOpenSheet={setOpenSheet} />}
             {observations.length > 0 && (
-              <ScoreHistoryCard observations={observations} tone={tone} />
+              <ScoreHistoryCard
+                observations={observations}
+                tone={tone}
+                canRescan={isInFridge(item)}
+              />
             )}
             <Footnote>
               {`This is ${item.freshnessScore === null ? 'an' : 'an AI'} estimate. It doesn't replace your own judgement about food safety.`}

@@ -9,7 +9,7 @@ import { Tag } from '../../components/Tag';
 import { ThemedText } from '../../components/ThemedText';
 import { formatDate, toLocalDate, type LocalDate } from '../../domain/dates';
 import { getDaysLeft, getItemGroup } from '../../domain/items/expiry';
-import type { FoodItem } from '../../domain/items/food-item';
+import { isInFridge, type FoodItem } from '../../domain/items/food-item';
 import { getPastEstimateLabel } from '../../domain/items/group-wording';
 import { capitalize, formatDaysLeft } from '../../domain/wording';
 import { useAppState } from '../../store/hooks';
@@ -61,7 +61,7 @@ export function ItemFacts({ item, tone }: ItemFactsProps): ReactNode {
         )}
       </View>
       {item.reason !== '' && <ThemedText>{item.reason}</ThemedText>}
-      {hasPackDate && item.status === 'active' && (
+      {hasPackDate && isInFridge(item) && (
         <Callout
           tone="neutral"
           icon={Package}

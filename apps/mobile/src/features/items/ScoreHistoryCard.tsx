@@ -14,6 +14,7 @@ interface ScoreHistoryCardProps {
   /** Oldest first. */
   observations: ItemObservation[];
   tone: ToneName;
+  canRescan: boolean;
 }
 
 /** Spreads the points over the whole history, from the first observation to the last. */
@@ -24,7 +25,11 @@ function sampleEvenly(observations: ItemObservation[]): ItemObservation[] {
   );
 }
 
-export function ScoreHistoryCard({ observations, tone }: ScoreHistoryCardProps): ReactNode {
+export function ScoreHistoryCard({
+  observations,
+  tone,
+  canRescan,
+}: ScoreHistoryCardProps): ReactNode {
   const timeZone = useAppState((state) => state.timeZone);
   const points = sampleEvenly(observations).map(({ score, observedAt }) => ({
     score,
@@ -40,7 +45,7 @@ export function ScoreHistoryCard({ observations, tone }: ScoreHistoryCardProps):
         <LineChart points={points} tone={tone} variant="values" label={description} />
       ) : (
         <ThemedText variant="secondary" tone="neutral">
-          Scored {description}. Scan again in a day or two to see how it changes.
+          Scored {description}.{canRescan && ' Scan again in a day or two to see how it changes.'}
         </ThemedText>
       )}
     </Card>

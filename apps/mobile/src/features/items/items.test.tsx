@@ -1,8 +1,15 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { createFoodItem, createObservation } from '../../../../../dev/fixtures/records';
 import { createScan } from '../../../../../dev/fixtures/scans';
 import { DAY_MS, TEST_TIME } from '../../../../../dev/fixtures/time';
-import { enterText, pressControl, renderApp } from '../../../../../dev/testing/render-app';
+import {
+  advanceTime,
+  enterText,
+  flushUpdates,
+  pressControl,
+  renderApp,
+} from '../../../../../dev/testing/render-app';
+import { DOUBLE_TAP_MS } from '../../components/use-deferred-action';
 
 async function openItem(overrides = {}) {
   const item = createFoodItem(overrides);
@@ -164,10 +171,24 @@ describe('History', () => {
     expect(screen.queryByText('Eggs')).toBeNull();
   });
 
+  it('puts back only the first row on a double tap', async () => {
+    const foodItems = [createUsedItem('Milk', 1), createUsedItem('Eggs', 2)];
+    const app = await renderApp({ foodItems }, '/history');
+
+    for (let tapCount = 0; tapCount < 2; tapCount += 1) {
+      fireEvent.press(screen.getAllByRole('button', { name: /^Put back/ })[0]);
+      await flushUpdates();
+    }
+    await advanceTime(app, DOUBLE_TAP_MS);
+
+    expect(app.getContext().store.getState().activeItems).toMatchObject([{ name: 'Milk' }]);
+  });
+
   it('puts an item back on Home', async () => {
-    await renderApp({ foodItems: [createUsedItem('Milk', 2)] }, '/history');
+    const app = await renderApp({ foodItems: [createUsedItem('Milk', 2)] }, '/history');
 
     await pressControl('Put back Milk');
+    await advanceTime(app, DOUBLE_TAP_MS);
     await pressControl('Back');
 
     expect(screen.getByRole('button', { name: /^Milk, 3 days left/ })).toBeOnTheScreen();

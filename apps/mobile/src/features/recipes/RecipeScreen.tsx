@@ -5,8 +5,8 @@ import { EmptyState } from '../../components/EmptyState';
 import { navigateBack } from '../../components/navigation';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { ScreenLayout } from '../../components/ScreenLayout';
-import { loadRecipeDetails, type RecipeDetails } from '../../store/recipes/load-recipe';
 import type { Query } from '../../store/app-context';
+import { loadRecipeDetails, type RecipeDetails } from '../../store/recipes/load-recipe';
 import { useQuery } from '../../store/use-query';
 import { RecipeView } from './RecipeView';
 

@@ -89,7 +89,7 @@ const ACTIONS = {
   putBackItem: applyToOne(
     ({ database, services }) =>
       database.read((connection) => loadHistory(connection, services.clock.getMoment())),
-    itemActions.putBackItem,
+    (context, { id }) => itemActions.putBackItem(context, id),
   ),
   addEntry: (context, index) => addTypedEntry(context, { name: selectValue(NAMES, index) }),
   checkEntry: applyToGrocerySection('toBuy', (context, { id }) => checkEntry(context, id)),

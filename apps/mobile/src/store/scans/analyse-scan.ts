@@ -5,7 +5,7 @@ import {
   type StorageArea,
 } from '@crisper/shared';
 import { findScan, saveScan } from '../../database/repositories/scans';
-import { isFrozen, type FoodItem } from '../../domain/items/food-item';
+import { isInFridge, type FoodItem } from '../../domain/items/food-item';
 import { locateDetection } from '../../domain/scan/photo-geometry';
 import {
   collectCropPaths,
@@ -22,10 +22,10 @@ import { SCAN_STATE_BY_OUTCOME, type ScanOutcome } from './scan-outcome';
 
 /** The names that the model should reuse, those of the scanned area first. */
 function listActiveItemNames(activeItems: FoodItem[], storageArea: StorageArea): string[] {
-  const chilledItems = activeItems.filter((item) => !isFrozen(item));
+  const fridgeItems = activeItems.filter(isInFridge);
   const names = [
-    ...chilledItems.filter((item) => item.storageArea === storageArea),
-    ...chilledItems,
+    ...fridgeItems.filter((item) => item.storageArea === storageArea),
+    ...fridgeItems,
   ].map((item) => item.name);
   return [...new Set(names)].slice(0, MAX_ACTIVE_ITEM_NAME_COUNT);
 }

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 
 /** The longest pause between the two taps of a double tap. */
-const DOUBLE_TAP_MS = 300;
+export const DOUBLE_TAP_MS = 300;
 
 interface DeferredAction {
   isPending: boolean;
