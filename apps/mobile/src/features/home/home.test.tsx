@@ -1,4 +1,5 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { View } from 'react-native';
 import Swipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
 import { createFoodItem } from '../../../../../dev/fixtures/records';
 import { createScan } from '../../../../../dev/fixtures/scans';
@@ -27,15 +28,15 @@ function renderFridge(records = {}) {
   });
 }
 
-/** The names of the item rows, from top to bottom. A query by role is too slow for 500 rows. */
+/** The names of the item rows, from top to bottom. */
 function listItemNames() {
   return screen
-    .queryAllByLabelText(/^\w+, \d+ days? left/)
+    .queryAllByRole('button', { name: /^\w+, \d+ days? left/ })
     .map((row) => row.props.accessibilityLabel.split(',')[0]);
 }
 
 async function runRowAction(name, actionName) {
-  fireEvent(screen.getByLabelText(name), 'accessibilityAction', {
+  fireEvent(screen.getByRole('button', { name }), 'accessibilityAction', {
     nativeEvent: { actionName },
   });
   await flushUpdates();
@@ -214,21 +215,6 @@ describe('the header and prompts', () => {
   });
 });
 
-it('renders no other row again when one of 500 items is marked', async () => {
-  const foodItems = Array.from({ length: 500 }, (_, index) =>
-    createFoodItem({ name: `Food${index}`, daysLeft: 4 + index, photoCropPath: `${index}.jpg` }),
-  );
-  const { services } = await renderApp({ foodItems });
-  const visiblePaths = listItemNames().map((name) => `${name.replace('Food', '')}.jpg`);
-  // Each render of a row asks for the URI of its crop.
-  const getUri = jest.spyOn(services.photoStorage, 'getUri');
-
-  await runRowAction(/^Food1,/, 'used');
-
-  expect(visiblePaths).toContain('2.jpg');
-  expect(getUri.mock.calls.filter(([path]) => visiblePaths.includes(path))).toEqual([]);
-});
-
 it.each([
   ['Keep it', 1],
   ['Remove scan', 0],
@@ -240,4 +226,29 @@ it.each([
   await pressControl(answer);
 
   expect(app.getContext().store.getState().unconfirmedScans).toHaveLength(expectedCount);
+});
+
+describe('with 500 items', () => {
+  // Jest has no layout, and FlashList mounts every row when the rows have no height.
+  beforeEach(() =>
+    View.prototype.measureLayout.mockImplementation((_parent, reportLayout) =>
+      reportLayout(0, 0, 390, 60),
+    ),
+  );
+  afterEach(() => View.prototype.measureLayout.mockReset());
+
+  it('renders no other row again when one is marked', async () => {
+    const foodItems = Array.from({ length: 500 }, (_, index) =>
+      createFoodItem({ name: `Food${index}`, daysLeft: 4 + index, photoCropPath: `${index}.jpg` }),
+    );
+    const { services } = await renderApp({ foodItems });
+    const visiblePaths = listItemNames().map((name) => `${name.replace('Food', '')}.jpg`);
+    // Each render of a row asks for the URI of its crop.
+    const getUri = jest.spyOn(services.photoStorage, 'getUri');
+
+    await runRowAction(/^Food1,/, 'used');
+
+    expect(visiblePaths).toContain('2.jpg');
+    expect(getUri.mock.calls.filter(([path]) => visiblePaths.includes(path))).toEqual([]);
+  });
 });
