@@ -5,7 +5,7 @@ import type { Page } from 'playwright-core';
 import { launchBrowser, openApp } from '../support/browser';
 import { startDevServer } from '../support/dev-server';
 import type { Scenario } from './scenario';
-import { applyVariant, captureVariant, createContactSheet, VARIANTS } from './variants';
+import { applyVariant, createContactSheet, VARIANTS } from './variants';
 
 const OUTPUT_DIRECTORY = 'screenshots';
 const SCENARIO_DIRECTORY = path.join(__dirname, 'scenarios');
@@ -34,14 +34,19 @@ async function writeImage(relativePath: string, png: Buffer): Promise<void> {
 }
 
 async function captureState(page: Page, stateName: string): Promise<void> {
+  // The dev bar, and the overlay for errors that a scenario provokes, are not part of the app.
+  const style = await page.addStyleTag({
+    content: '[aria-label="Dev panel"], #error-toast, #error-overlay { display: none !important }',
+  });
   const images = [];
   for (const variant of variants) {
     await applyVariant(page, variant);
-    const png = await captureVariant(page, variant);
+    const png = await page.screenshot();
     await writeImage(`${variant.name}/${stateName}.png`, png);
     images.push({ variant, png });
   }
   await writeImage(`${stateName}.png`, await createContactSheet(images));
+  await style.evaluate((element) => (element as Element).remove());
   if (VARIANTS[0]) await applyVariant(page, VARIANTS[0]);
   console.log(`${OUTPUT_DIRECTORY}/${stateName}.png`);
 }

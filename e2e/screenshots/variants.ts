@@ -21,14 +21,11 @@ export const VARIANTS: Variant[] = [
   { name: 'tablet-dark', width: 820, height: 1100, colorScheme: 'dark' },
 ];
 
-const DEV_BAR_HEIGHT = 32;
 const LAYOUT_DELAY_MS = 400;
 
 /** Runs in the page. The caps mirror `maxFontScales`; a scale of 1 restores the text. */
 function scaleText(scale: number): void {
-  const elements = [...document.querySelectorAll<HTMLElement>('[dir=auto], input')].filter(
-    (element) => !element.closest('[aria-label="Dev panel"]'),
-  );
+  const elements = document.querySelectorAll<HTMLElement>('[dir=auto], input');
   for (const element of elements) element.style.zoom = '';
   if (scale === 1) return;
   for (const element of elements) {
@@ -39,16 +36,11 @@ function scaleText(scale: number): void {
 }
 
 export async function applyVariant(page: Page, variant: Variant): Promise<void> {
-  await page.setViewportSize({ width: variant.width, height: variant.height + DEV_BAR_HEIGHT });
+  await page.setViewportSize({ width: variant.width, height: variant.height });
   await page.emulateMedia({ colorScheme: variant.colorScheme });
   await page.waitForTimeout(LAYOUT_DELAY_MS / 2);
   await page.evaluate(scaleText, variant.textScale ?? 1);
   await page.waitForTimeout(LAYOUT_DELAY_MS);
-}
-
-/** Returns a PNG of the app without the dev bar. */
-export function captureVariant(page: Page, { width, height }: Variant): Promise<Buffer> {
-  return page.screenshot({ clip: { x: 0, y: DEV_BAR_HEIGHT, width, height } });
 }
 
 /** Sets the images side by side, at one pixel per point. */
