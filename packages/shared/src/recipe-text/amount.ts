@@ -5,6 +5,7 @@ export const FRACTION_GLYPHS: Record<string, string> = {
   '¼': '1/4',
   '¾': '3/4',
   '⅛': '1/8',
+  '⅙': '1/6',
   '⅜': '3/8',
   '⅝': '5/8',
   '⅞': '7/8',

@@ -10,6 +10,7 @@ describe('parseDurationSeconds', () => {
     ['Roast for 1½ hours.', 5400],
     ['Roast for 1 1/2 hours.', 5400],
     ['Roast for 1.5 hrs.', 5400],
+    ['Roast for 1 hour, 10 minutes.', 4200],
     ['Give it a 10-minute rest.', 600],
     ['Cook for 5 more minutes.', 300],
     ['Ferment for 3 days.', 259_200],

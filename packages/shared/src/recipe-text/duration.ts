@@ -101,7 +101,7 @@ function extendDuration(
   const next = candidates.find(({ startIndex }) => startIndex >= duration.endIndex);
   if (!next) return duration;
   const separator = stepText.slice(duration.endIndex, next.startIndex);
-  if (/^\s*(?:and\s+)?$/i.test(separator) && next.seconds < unitSeconds) {
+  if (/^,?\s*(?:and\s+)?$/i.test(separator) && next.seconds < unitSeconds) {
     return { ...duration, seconds: duration.seconds + next.seconds, endIndex: next.endIndex };
   }
   const isRange = /^\s*(?:to|[-–—])\s*$/i.test(separator);

@@ -3,7 +3,7 @@ import { FRACTION_GLYPHS, parseAmount } from './amount';
 /** Grams and millilitres, kilograms and litres, cups and spoons, or whole things. */
 export type UnitKind = 'small_metric' | 'large_metric' | 'customary' | 'count';
 
-const MEASURABLE_FRACTIONS = ['⅛', '¼', '⅓', '½', '⅔', '¾'].map((glyph) => ({
+const MEASURABLE_FRACTIONS = ['⅛', '⅙', '¼', '⅓', '½', '⅔', '¾'].map((glyph) => ({
   glyph,
   value: parseAmount(glyph),
 }));

@@ -9,6 +9,7 @@ describe('scaleQuantity', () => {
     ['¼ tsp', 3, '¾ tsp'],
     ['1/2 cup', 3, '1 1/2 cups'],
     ['1 cup', 1 / 3, '⅓ cup'],
+    ['⅓ cup', 1 / 2, '⅙ cup'],
     ['0.5 tsp', 2, '1 tsp'],
     ['half a lemon', 4, '2 lemons'],
   ])('scales the fraction in "%s" by %d', (quantity, factor, expectedQuantity) => {
