@@ -8,7 +8,7 @@ import type { FoodItem } from '../../domain/items/food-item';
 import { useServices } from '../../store/hooks';
 import type { ToneName } from '../../theme/colors';
 import { useColors } from '../../theme/hooks';
-import { radius } from '../../theme/metrics';
+import { radius, sizes } from '../../theme/metrics';
 
 const SHARE_OF_SCREEN_HEIGHT = 0.31;
 
@@ -46,5 +46,6 @@ export function ItemPicture({ item, tone }: ItemPictureProps): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  frame: { alignItems: 'center', justifyContent: 'center', paddingBottom: radius.card },
+  // On a tablet, a crop that filled the width would be a blur.
+ frame: { width: '100%', maxWidth: sizes.contentWidth, alignSelf: 'center', alignItems: 'center', justifyContent: 'center', paddingBottom: radius.card },
 });

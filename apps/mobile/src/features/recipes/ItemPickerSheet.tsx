@@ -110,7 +110,7 @@ export function ItemPickerSheet({ ideas, onApply, onClose }: ItemPickerSheetProp
           />
           {!isAtLimit && (
             <ThemedText variant="caption" tone="neutral" isCentred>
-              {`Uses 1 of ${countRegenerationsLeft(day)} left today`}
+              {`Counts as a Regenerate · ${countRegenerationsLeft(day)} left today`}
             </ThemedText>
           )}
         </>
