@@ -1,5 +1,5 @@
-import { useEffect, type ReactNode } from 'react';
-import { AccessibilityInfo, StyleSheet } from 'react-native';
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 import { Snackbar } from 'react-native-paper';
 import { useAction, useAppContext, useAppState } from '../store/hooks';
 import { dismissNotice, undoNotice } from '../store/notices';
@@ -8,26 +8,19 @@ import { radius, spacing } from '../theme/metrics';
 import { maxFontScales, typography } from '../theme/typography';
 import { ThemedText } from './ThemedText';
 
-const BRIEF_DURATION_MS = 4000;
-const LONG_DURATION_MS = 8000;
-
-/** Shows the store's notice. `ScreenLayout` renders it on the focused screen. */
+/** Shows the store's notice on the focused screen, until `useNoticeLifetime` dismisses it. */
 export function NoticeBar(): ReactNode {
   const context = useAppContext();
   const colors = useColors();
   const notice = useAppState((state) => state.notice);
   const undo = useAction(undoNotice);
 
-  useEffect(() => {
-    if (notice) AccessibilityInfo.announceForAccessibility(notice.message);
-  }, [notice]);
-
   if (!notice) return null;
   return (
     <Snackbar
       key={notice.id}
       visible
-      duration={notice.undo || notice.isError ? LONG_DURATION_MS : BRIEF_DURATION_MS}
+      duration={Infinity}
       onDismiss={() => dismissNotice(context)}
       action={
         notice.undo && {

@@ -4,8 +4,10 @@ import type { ReactNode } from 'react';
 import { DialogBackground } from '../components/DialogBackground';
 import { useAppState } from '../store/hooks';
 import { useColors, useIsDarkTheme } from '../theme/hooks';
+import { useNoticeLifetime } from './use-notice-lifetime';
 
 export function RootLayout(): ReactNode {
+  useNoticeLifetime();
   const hasProfile = useAppState((state) => state.profile !== undefined);
   const { background } = useColors();
   const baseTheme = useIsDarkTheme() ? DarkTheme : DefaultTheme;

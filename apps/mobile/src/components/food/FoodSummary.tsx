@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import type { ItemGroup } from '../../domain/items/expiry';
 import type { FoodItem } from '../../domain/items/food-item';
 import { getPastEstimateLabel } from '../../domain/items/group-wording';
-import { formatCount } from '../../domain/wording';
+import { formatCount, formatDaysLeft } from '../../domain/wording';
 import { useIsStacked } from '../../theme/hooks';
 import { spacing } from '../../theme/metrics';
 import { Tag } from '../Tag';
@@ -21,7 +21,7 @@ export interface FoodSummaryProps {
 export function describeFood({ food, daysLeft, group }: FoodSummaryProps): string {
   return [
     food.name,
-    `${formatCount(daysLeft, 'day')} left`,
+    formatDaysLeft(daysLeft),
     daysLeft === 0 && getPastEstimateLabel(group),
     food.freshnessScore !== null && describeScore(food.freshnessScore),
     food.reason,

@@ -15,6 +15,7 @@ import { LEFTOVERS_DAYS, listFinishItems } from '../../domain/cooking/finish';
 import { hasRunningTimer, type CookingSession } from '../../domain/cooking/session';
 import type { FoodItem } from '../../domain/items/food-item';
 import { formatCount } from '../../domain/wording';
+import { toggleValue } from '../../domain/lists';
 import { finishCooking } from '../../store/cooking/finish';
 import { useAction, useAppContext } from '../../store/hooks';
 import { sizes, spacing } from '../../theme/metrics';
@@ -65,9 +66,7 @@ export function FinishSheet({ session, onClose }: FinishSheetProps): ReactNode {
   const hasItems = recipeItems.length + otherItems.length > 0;
 
   function toggleItem(itemId: string): void {
-    setUsedItemIds((ids) =>
-      ids.includes(itemId) ? ids.filter((id) => id !== itemId) : [...ids, itemId],
-    );
+    setUsedItemIds((ids) => toggleValue(ids, itemId));
   }
 
   return (

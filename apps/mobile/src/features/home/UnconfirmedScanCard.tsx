@@ -3,6 +3,7 @@ import Trash from 'lucide-react-native/icons/trash';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { ActionButton } from '../../components/ActionButton';
+import { useIosLiveRegion } from '../../components/announcements';
 import { ButtonRow } from '../../components/ButtonRow';
 import { Card } from '../../components/Card';
 import { ConfirmationDialog } from '../../components/ConfirmationDialog';
@@ -34,6 +35,8 @@ export function UnconfirmedScanCard({ scan }: { scan: Scan }): ReactNode {
   const [isDialogOpen, setIsDialogOpen] = useState(false);
   const title = `${TITLES[scan.storageArea]} ${formatPastDate(toLocalDate(scan.takenAt, timeZone), today)}`;
   const hasError = !isAnalysing && scan.errorMessage !== null;
+  const status = describeStatus(scan, isAnalysing);
+  useIosLiveRegion(status);
 
   function openReview(): void {
     router.navigate(`/review/${scan.id}`);
@@ -62,7 +65,7 @@ export function UnconfirmedScanCard({ scan }: { scan: Scan }): ReactNode {
             tone={hasError ? 'use_soon' : 'neutral'}
             aria-live="polite"
           >
-            {describeStatus(scan, isAnalysing)}
+            {status}
           </ThemedText>
         </View>
       </View>

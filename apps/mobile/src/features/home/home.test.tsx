@@ -146,6 +146,17 @@ describe('marking items', () => {
     expect(screen.getByRole('button', { name: /^Spinach,/ })).toBeOnTheScreen();
   });
 
+  it('dismisses the notice after eight seconds, also when the screen changes meanwhile', async () => {
+    const app = await renderFridge();
+    await runRowAction(/^Spinach,/, 'used');
+    await advanceTime(app, 5000);
+    await pressControl('Settings', 'tab');
+
+    await advanceTime(app, 3000);
+
+    expect(screen.queryByText('Spinach marked as used')).toBeNull();
+  });
+
   it('marks several selected items at once', async () => {
     await renderFridge();
     await pressControl('Select');

@@ -47,5 +47,12 @@ export function ItemPicture({ item, tone }: ItemPictureProps): ReactNode {
 
 const styles = StyleSheet.create({
   // On a tablet, a crop that filled the width would be a blur.
- frame: { width: '100%', maxWidth: sizes.contentWidth, alignSelf: 'center', alignItems: 'center', justifyContent: 'center', paddingBottom: radius.card },
+  frame: {
+    width: '100%',
+    maxWidth: sizes.contentWidth,
+    alignSelf: 'center',
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingBottom: radius.card,
+  },
 });

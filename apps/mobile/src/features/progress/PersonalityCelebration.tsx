@@ -1,4 +1,3 @@
-import { useIsFocused } from 'expo-router';
 import { useEffect, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import Animated, { ZoomIn } from 'react-native-reanimated';
@@ -18,8 +17,6 @@ export function PersonalityCelebration({ type }: { type: PersonalityType }): Rea
   const markCelebrated = useAction(markPersonalityCelebrated);
   // Closing does not wait for the write: a full disk must not trap the user in the sheet.
   const [isOpen, setIsOpen] = useState(true);
-  // A modal would stay on top of the tab that a notification opens.
-  const isFocused = useIsFocused();
   const { title, summary, illustration } = PERSONALITY_DESCRIPTIONS[type];
 
   useEffect(playLightHaptic, []);
@@ -29,7 +26,7 @@ export function PersonalityCelebration({ type }: { type: PersonalityType }): Rea
     void markCelebrated();
   }
 
-  if (!isOpen || !isFocused) return null;
+  if (!isOpen) return null;
   return (
     <Sheet
       title="Personality unlocked"

@@ -29,7 +29,7 @@ export function PickedItemsRow({ pick, onChange }: PickedItemsRowProps): ReactNo
             role="button"
             label="Scan to use what you have"
             icon={Camera}
-            onPress={() => router.push('/scan')}
+            onPress={() => router.navigate('/scan')}
           />
         )}
       </ChipRow>

@@ -47,7 +47,7 @@ export function RecipesScreen(): ReactNode {
       <RoundButton
         label="Saved recipes"
         icon={Bookmark}
-        onPress={() => router.push('/saved-recipes')}
+        onPress={() => router.navigate('/saved-recipes')}
       />
     </ScreenHeader>
   );

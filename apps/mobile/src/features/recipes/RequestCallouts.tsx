@@ -4,6 +4,7 @@ import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { ActionButton } from '../../components/ActionButton';
+import { useAnnouncement } from '../../components/announcements';
 import { Callout } from '../../components/Callout';
 import { EmptyState } from '../../components/EmptyState';
 import { Pip } from '../../components/Pip';
@@ -25,6 +26,8 @@ const FAILURE_TITLES: Record<ApiFailure, string> = {
   unavailable: "Couldn't get new ideas",
 };
 
+const PENDING_MESSAGE = 'Pip is thinking up recipes…';
+
 interface QuickIdeasProps {
   onShowQuickIdeas(): void;
 }
@@ -38,12 +41,13 @@ function QuickIdeasButton({ onShowQuickIdeas }: QuickIdeasProps): ReactNode {
 export function PendingCallout(props: QuickIdeasProps): ReactNode {
   const styles = useStyles();
   const isStacked = useIsStacked();
+  useAnnouncement(PENDING_MESSAGE);
   return (
-    <View aria-live="polite" style={styles.pending}>
+    <View style={styles.pending}>
       {!isStacked && <Pip size={sizes.touchTarget + spacing.lg} expression="thinking" />}
       <View style={styles.pendingContent}>
         <ThemedText variant="secondaryStrong" tone="primary">
-          Pip is thinking up recipes…
+          {PENDING_MESSAGE}
         </ThemedText>
         <QuickIdeasButton {...props} />
       </View>
