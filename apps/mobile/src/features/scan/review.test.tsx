@@ -2,12 +2,10 @@ import { screen } from '@testing-library/react-native';
 import { createFoodItem } from '../../../../../dev/fixtures/records';
 import { createAnalysedScan, createReviewItem } from '../../../../../dev/fixtures/scans';
 import { DAY_MS, TEST_TIME } from '../../../../../dev/fixtures/time';
-import { createTestContext } from '../../../../../dev/testing/create-test-context';
 import { injectFailure } from '../../../../../dev/testing/inject-failure';
 import {
   allowErrorLogs,
   enterText,
-  launchApp,
   pressControl,
   renderApp,
 } from '../../../../../dev/testing/render-app';

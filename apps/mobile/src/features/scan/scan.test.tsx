@@ -1,6 +1,6 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { FailingPreview } from '../../../../../dev/fakes/fake-camera';
-import { createAnalysedScan, createDetectedItem } from '../../../../../dev/fixtures/scans';
+import { createDetectedItem } from '../../../../../dev/fixtures/scans';
 import { createTestContext } from '../../../../../dev/testing/create-test-context';
 import {
   advanceTime,
