@@ -4,6 +4,7 @@ import { readFileSync, statSync } from 'node:fs';
 import path from 'node:path';
 
 const OUTPUT_DIRECTORY = 'apps/mobile/dist';
+const SOURCE_MAP_DIRECTORY = 'apps/mobile/source-maps';
 const MAX_BYTECODE_MB = 6.5;
 const MAX_TOTAL_MB = 10;
 
@@ -12,8 +13,8 @@ interface PlatformMetadata {
   assets: { path: string }[];
 }
 
-function readJson<Content>(relativePath: string): Content {
-  return JSON.parse(readFileSync(path.join(OUTPUT_DIRECTORY, relativePath), 'utf8'));
+function readJson<Content>(directory: string, fileName: string): Content {
+  return JSON.parse(readFileSync(path.join(directory, fileName), 'utf8'));
 }
 
 function measureMegabytes(relativePaths: string[]): number {
@@ -24,7 +25,10 @@ function measureMegabytes(relativePaths: string[]): number {
 }
 
 function checkPlatform(platform: string, { bundle, assets }: PlatformMetadata): string[] {
-  const { sources } = readJson<{ sources: string[] }>(`${bundle}.map`);
+  const { sources } = readJson<{ sources: string[] }>(
+    SOURCE_MAP_DIRECTORY,
+    `${path.basename(bundle)}.map`,
+  );
   const bytecodeMb = measureMegabytes([bundle]);
   const totalMb = measureMegabytes([bundle, ...assets.map((asset) => asset.path)]);
   console.log(
@@ -40,10 +44,11 @@ function checkPlatform(platform: string, { bundle, assets }: PlatformMetadata): 
   return problems.map((problem) => `The ${platform} export ${problem}.`);
 }
 
-execFileSync('npm', ['run', 'export', '--workspace', '@crisper/mobile', '--', '--source-maps'], {
+execFileSync('npm', ['run', 'export'], {
   stdio: ['ignore', 'ignore', 'inherit'],
 });
 const { fileMetadata } = readJson<{ fileMetadata: Record<string, PlatformMetadata> }>(
+  OUTPUT_DIRECTORY,
   'metadata.json',
 );
 for (const problem of Object.entries(fileMetadata).flatMap((entry) => checkPlatform(...entry))) {

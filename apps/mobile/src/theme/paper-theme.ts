@@ -1,11 +1,15 @@
-import { configureFonts, MD3DarkTheme, MD3LightTheme, type MD3Theme } from 'react-native-paper';
+import type { MD3Theme } from 'react-native-paper';
+import { configureFonts } from 'react-native-paper';
 import { darkColors, lightColors, type Colors } from './colors';
 import { fontFamilies } from './typography';
 
-function createPaperTheme(baseTheme: MD3Theme, colors: Colors): MD3Theme {
+/** PaperProvider supplies the other fields. Importing its base themes would bundle all of Paper. */
+type PaperTheme = Pick<MD3Theme, 'dark' | 'fonts' | 'colors'>;
+
+function createPaperTheme(colors: Colors, isDark: boolean): PaperTheme {
   const { primary, use_today: error } = colors.tones;
   return {
-    ...baseTheme,
+    dark: isDark,
     fonts: configureFonts({
       config: { fontFamily: fontFamilies.medium, fontWeight: 'normal', letterSpacing: 0 },
     }),
@@ -54,5 +58,5 @@ function createPaperTheme(baseTheme: MD3Theme, colors: Colors): MD3Theme {
   };
 }
 
-export const lightPaperTheme = createPaperTheme(MD3LightTheme, lightColors);
-export const darkPaperTheme = createPaperTheme(MD3DarkTheme, darkColors);
+export const lightPaperTheme = createPaperTheme(lightColors, false);
+export const darkPaperTheme = createPaperTheme(darkColors, true);
