@@ -29,4 +29,8 @@ function createProject(platform) {
   };
 }
 
-module.exports = { projects: ['ios', 'android'].map(createProject), testTimeout: 60_000 };
+module.exports = {
+  projects: ['ios', 'android'].map(createProject),
+  // With an empty cache, the first test that renders the app also transforms every route.
+  testTimeout: 300_000,
+};
