@@ -17,9 +17,11 @@ import { loadDemoPhotoUri } from '../demo-photo';
 import { openBrowserPhotoStorage } from './browser-photo-storage';
 import { createBrowserFileTransfer, createBrowserTextSharer } from './browser-sharing';
 import { BrowserTimePicker } from './BrowserTimePicker';
+import { treatMouseDragsAsSwipes } from './mouse-drags';
 
 /** The adapters that work in a browser, and fakes for the rest. */
 export async function createBrowserServices(): Promise<Omit<Services, 'clock' | 'apiClient'>> {
+  treatMouseDragsAsSwipes();
   const demoPhotoUri = await loadDemoPhotoUri();
 
   function DemoFridgePreview(props: CameraPreviewProps): ReactNode {
