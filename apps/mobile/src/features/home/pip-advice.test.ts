@@ -29,6 +29,10 @@ it('does not recommend food that looked spoiled', () => {
   );
 });
 
+it('writes a described food in lower case', () => {
+  expect(getMessage([{ name: 'Leftover curry', daysLeft: 1 }])).toMatch('the leftover curry.');
+});
+
 it('keeps the capitals of a name outside the catalog', () => {
   expect(getMessage([{ name: 'Yakult', daysLeft: 2 }])).toBe('Nothing urgent. Next up: Yakult.');
 });

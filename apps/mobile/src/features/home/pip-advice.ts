@@ -1,4 +1,4 @@
-import { findCatalogEntry } from '@crisper/shared';
+import { findHeadNounEntry, formatItemName } from '@crisper/shared';
 import type { PipExpression } from '../../components/Pip';
 import { countDaysBetween, type LocalDate } from '../../domain/dates';
 import { getDaysLeft } from '../../domain/items/expiry';
@@ -15,9 +15,9 @@ export interface PipAdvice {
 
 const STALE_SCAN_DAYS = 7;
 
-/** A catalog food is a common noun; any other name may be a brand, so it keeps its capitals. */
+/** A name with a known head noun is a common noun. Any other may be a brand, and keeps its capitals. */
 function listNames(items: FoodItem[]): string {
-  const names = items.map(({ name }) => (findCatalogEntry(name) ? name.toLowerCase() : name));
+  const names = items.map(({ name }) => (findHeadNounEntry(name) ? formatItemName(name) : name));
   return summarizeNames([...new Set(names)]);
 }
 
