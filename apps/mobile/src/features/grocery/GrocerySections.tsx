@@ -1,7 +1,7 @@
-import { FlashList } from '@shopify/flash-list';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { CardSegment } from '../../components/Card';
+import { RecyclingList } from '../../components/RecyclingList';
 import { layoutStyles } from '../../components/ScreenLayout';
 import type { GroceryEntry } from '../../domain/grocery/grocery-entry';
 import type { GroceryList } from '../../domain/grocery/grocery-list';
@@ -34,7 +34,7 @@ export function GrocerySections({ list, rows, onEdit }: GrocerySectionsProps): R
   }
 
   return (
-    <FlashList
+    <RecyclingList
       data={rows}
       keyExtractor={(row) => row.key}
       getItemType={(row) => row.type}

@@ -1,8 +1,8 @@
-import { FlashList } from '@shopify/flash-list';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { ActionButton } from '../../components/ActionButton';
 import { ITEM_GROUP_LABELS } from '../../components/food/item-groups';
+import { RecyclingList } from '../../components/RecyclingList';
 import { layoutStyles } from '../../components/ScreenLayout';
 import { SectionTitle } from '../../components/SectionTitle';
 import type { HomeRow } from '../../domain/items/home-rows';
@@ -61,7 +61,7 @@ export function ItemList({ rows, selection, header, footer }: ItemListProps): Re
   }
 
   return (
-    <FlashList
+    <RecyclingList
       data={rows}
       renderItem={({ item: row, index }) => renderRow(row, index)}
       keyExtractor={(row) => row.key}

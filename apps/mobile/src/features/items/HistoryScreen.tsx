@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -6,6 +5,7 @@ import { ActionButton } from '../../components/ActionButton';
 import { CardSegment } from '../../components/Card';
 import { EmptyState } from '../../components/EmptyState';
 import { navigateBack } from '../../components/navigation';
+import { RecyclingList } from '../../components/RecyclingList';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { layoutStyles, ScreenLayout } from '../../components/ScreenLayout';
 import { HISTORY_DAYS } from '../../domain/items/food-item';
@@ -35,7 +35,7 @@ export function HistoryScreen(): ReactNode {
   }
   return (
     <ScreenLayout header={header} hasOwnScrolling>
-      <FlashList
+      <RecyclingList
         data={items}
         keyExtractor={(item) => item.id}
         contentContainerStyle={{ paddingBottom: insets.bottom + spacing.xl }}

@@ -1,5 +1,4 @@
 import { findRecipeViolations } from '@crisper/shared';
-import { FlashList } from '@shopify/flash-list';
 import { router } from 'expo-router';
 import { useMemo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -7,6 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { ActionButton } from '../../components/ActionButton';
 import { EmptyState } from '../../components/EmptyState';
 import { navigateBack } from '../../components/navigation';
+import { RecyclingList } from '../../components/RecyclingList';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { layoutStyles, ScreenLayout } from '../../components/ScreenLayout';
 import { listSavedRecipes } from '../../database/repositories/recipes';
@@ -54,7 +54,7 @@ export function SavedRecipesScreen(): ReactNode {
           <ActionButton label="See ideas" onPress={() => router.dismissTo('/recipes')} />
         </EmptyState>
       ) : (
-        <FlashList
+        <RecyclingList
           data={recipes}
           keyExtractor={(recipe) => recipe.id}
           renderItem={({ item }) => <SavedRecipeRow recipe={item} />}

@@ -1,9 +1,10 @@
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import type { FlashListRef } from '@shopify/flash-list';
 import Plus from 'lucide-react-native/icons/plus';
 import { useImperativeHandle, useRef, type ReactElement, type ReactNode, type Ref } from 'react';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { ActionButton } from '../../../components/ActionButton';
 import { CardSegment } from '../../../components/Card';
+import { RecyclingList } from '../../../components/RecyclingList';
 import { layoutStyles } from '../../../components/ScreenLayout';
 import { SectionTitle } from '../../../components/SectionTitle';
 import { ThemedText } from '../../../components/ThemedText';
@@ -103,7 +104,7 @@ export function ReviewList({
   }
 
   return (
-    <FlashList
+    <RecyclingList
       ref={listRef}
       data={entries}
       keyExtractor={(entry) => entry.key}
