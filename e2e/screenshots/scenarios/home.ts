@@ -75,6 +75,12 @@ export const captureHomePrompts: Scenario = async (page, capture) => {
   await capture('item-missing');
 };
 
+export const captureScanRemoval: Scenario = async (page, capture) => {
+  await seedRecords(page, { scans: [createScan({ status: 'pending' })] });
+  await pressControl(page, 'Remove');
+  await capture('home-remove-scan');
+};
+
 export const captureItemDetail: Scenario = async (page, capture) => {
   await loadDemoData(page);
   await pressControl(page, /^Raspberries,/);

@@ -87,6 +87,9 @@ export function ItemDetail({ item, observations }: ItemDetails): ReactNode {
 
 const useStyles = createStylesHook((colors) => ({
   panel: {
+    width: '100%',
+    maxWidth: sizes.contentWidth,
+    alignSelf: 'center',
     marginTop: -radius.card,
     borderTopLeftRadius: radius.card,
     borderTopRightRadius: radius.card,
